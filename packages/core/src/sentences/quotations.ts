@@ -1,0 +1,18 @@
+// The length is bounded, so an unclosed quotation mark does not capture the rest of a text.
+const QUOTATION = new RegExp(
+  [
+    '(?<![\\p{L}\\p{N}])["“„][^"“”\\s][^"“”]{0,160}["”“]',
+    "(?<![\\p{L}\\p{N}])['‘](?:[^'‘’]|['’](?=\\p{L})){1,160}['’](?!\\p{L})",
+    '[«「『“][^«»「」『』“”]{1,160}[»」』”]',
+  ].join('|'),
+  'gu',
+);
+const QUOTATION_MARK = /["“„«「『‘]|(?:^|\W)'/;
+
+/** Overwrites the text between quotation marks with underscores. The result has the indexes of `text`. */
+export function maskQuotations(text: string): string {
+  if (!QUOTATION_MARK.test(text)) {
+    return text;
+  }
+  return text.replace(QUOTATION, (quotation) => `"${'_'.repeat(quotation.length - 2)}"`);
+}

@@ -1,0 +1,119 @@
+import { COMMON_WORD_NAMES, NAME_PARTICLES, WORDS_ENDING_IN_S } from './reader-name-words.ts';
+
+export const READER_NAME_PLACEHOLDER = '[name]';
+
+const PLACEHOLDER_VARIANTS = /\[ ?name ?\]/gi;
+
+// U+1160 to U+11FF are the vowels and final consonants of a decomposed Hangul syllable.
+const CHARACTER_WITH_MARKS = /[^][\p{M}\u1160-\u11ff]*/gu;
+// Latin accents, Hebrew and Arabic vowel points, and invisible formatting. Indic vowel signs distinguish names.
+const OPTIONAL_MARKS = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u0655\p{Cf}]/gu;
+const BASE_CHARACTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+  ʼ: "'",
+  ʻ: "'",
+};
+
+// These scripts write a name and its neighbouring word or particle without a space.
+const UNSPACED_SCRIPT =
+  '[\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}ー\\p{sc=Hangul}\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}]';
+const UNSPACED_NAME = new RegExp(`^${UNSPACED_SCRIPT}`, 'u');
+const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\p{L}\\p{M}]`;
+// Hebrew and Arabic attach "and", "to" and "with" to the name.
+const WORD_START = `(?<=(?<!${WORD_CHARACTER})[ובלמשوفبل]{0,2})`;
+const WORD_END = `(?=(s?)(?!${WORD_CHARACTER}))`;
+
+const NAME_PART = /(?:\p{L}\. ?)+\p{L}(?!\p{L})|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:'\p{L}+)*/gu;
+const MODAL_QUESTION = /^(?:may|will) (?:i|we|you|he|she|they|it|there|the|my)\b[^.!,]*\?/;
+
+interface FoldedText {
+  text: string;
+  /** For each code unit of `text`, the index of its character in the source. */
+  sourceIndexes: number[];
+}
+
+/** Removes letter case and accents. */
+function foldText(source: string): FoldedText {
+  let text = '';
+  const sourceIndexes: number[] = [];
+  for (const match of source.matchAll(CHARACTER_WITH_MARKS)) {
+    const character = match[0].normalize('NFKD').toLowerCase().replace(OPTIONAL_MARKS, '').normalize('NFC');
+    text += BASE_CHARACTERS[character] ?? character;
+    while (sourceIndexes.length < text.length) {
+      sourceIndexes.push(match.index);
+    }
+  }
+  return { text, sourceIndexes };
+}
+
+/** `namePart` holds only letters, digits, apostrophes and the periods of initials, so it needs no escaping. */
+function buildPartPattern(namePart: string): string {
+  if (!namePart.includes('.')) {
+    return namePart.replaceAll("'", "'?");
+  }
+  const initials = namePart.split(/\. ?/);
+  return `(?:${initials.join('\\. ?')}\\.?|${initials.join('')})`;
+}
+
+function isIdentifyingPart(namePart: string, partIndex: number): boolean {
+  if (namePart.length === 1) {
+    return UNSPACED_NAME.test(namePart);
+  }
+  return partIndex === 0 || !NAME_PARTICLES.has(namePart);
+}
+
+/** Matches the full name or one of its parts. Group 1 is a possessive "s" that follows without an apostrophe. */
+function buildNamePattern(nameParts: string[]): RegExp {
+  const fullName = nameParts.map(buildPartPattern).join('[ \\t\\p{Pd}・·]{0,3}');
+  const variants = [fullName, ...nameParts.filter(isIdentifyingPart).map(buildPartPattern)];
+  const anyVariant = `(?:${variants.join('|')})`;
+  const wholeWord = `${WORD_START}${anyVariant}(?:\\p{Pd}${anyVariant})?${WORD_END}`;
+  return new RegExp([wholeWord, ...variants.filter((variant) => UNSPACED_NAME.test(variant))].join('|'), 'gu');
+}
+
+function isOrdinaryWord(sourceWord: string, match: RegExpExecArray): boolean {
+  const [foldedWord, possessiveSuffix] = match;
+  if (possessiveSuffix) {
+    return foldedWord.length < 3 || COMMON_WORD_NAMES.has(foldedWord) || WORDS_ENDING_IN_S.has(`${foldedWord}s`);
+  }
+  return COMMON_WORD_NAMES.has(sourceWord) || MODAL_QUESTION.test(match.input.slice(match.index));
+}
+
+/**
+ * Replaces `readerName` and each of its parts with the placeholder: whole words, in any letter case, with or without
+ * accents. A name that is also a common word is kept in lower case and where it opens a question ("May I play?").
+ */
+export function maskReaderName(text: string, readerName: string): string {
+  const nameParts = foldText(readerName).text.match(NAME_PART);
+  if (!nameParts) {
+    return text;
+  }
+  const folded = foldText(text);
+  let maskedText = '';
+  let copiedLength = 0;
+  for (const match of folded.text.matchAll(buildNamePattern(nameParts))) {
+    const startIndex = folded.sourceIndexes[match.index] ?? text.length;
+    const endIndex = folded.sourceIndexes[match.index + match[0].length] ?? text.length;
+    if (!isOrdinaryWord(text.slice(startIndex, endIndex), match)) {
+      maskedText += text.slice(copiedLength, startIndex) + READER_NAME_PLACEHOLDER;
+      copiedLength = endIndex;
+    }
+  }
+  return maskedText + text.slice(copiedLength);
+}
+
+/** Restores the name. With a blank `readerName` the placeholder is kept, so that no sentence loses a word. */
+export function unmaskReaderName(text: string, readerName: string): string {
+  const name = readerName.trim();
+  // A replacer function, because `$` is special in a replacement string.
+  return name === '' ? text : text.replace(PLACEHOLDER_VARIANTS, () => name);
+}
