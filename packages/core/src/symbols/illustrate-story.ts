@@ -1,0 +1,88 @@
+import type { Page, SymbolImage, Tint } from '../story/page-schema.ts';
+import { listOrdinaryPages, listSentenceTexts } from '../story/story-content.ts';
+import type { Story } from '../story/story-schema.ts';
+import type { SkinTone } from './skin-tone.ts';
+import type { SymbolCatalog } from './symbol-catalog.ts';
+import { SCORE_BY_KIND, type SymbolMatch } from './symbol-matcher.ts';
+
+/** Cool and warm tints alternate. */
+const TINT_SEQUENCE: Tint[] = ['sky', 'peach', 'mint', 'butter', 'lilac'];
+/** Pictures that suit any page. With the last resort there are three, because a page has two neighbors. */
+const NEUTRAL_PICTURES = [['slightly-smiling-face'], ['open-book']];
+const LAST_RESORT_PICTURE = ['star'];
+/** Multiplies the score of a symbol that a neighboring page shows. */
+const NEIGHBOR_SCORE_FACTOR = 0.6;
+
+function getPageText(page: Page): string {
+  return listSentenceTexts(page).join('\n');
+}
+
+function isSamePicture(firstIds: string[], secondIds: string[]): boolean {
+  return firstIds.length === secondIds.length && firstIds.every((symbolId) => secondIds.includes(symbolId));
+}
+
+/** Pictures of one or two symbols for `matches`, best first. */
+function listPictures(matches: SymbolMatch[], neighborIds: string[]): string[][] {
+  const rankedMatches = matches
+    .map((match) =>
+      neighborIds.includes(match.symbolId) ? { ...match, score: match.score * NEIGHBOR_SCORE_FACTOR } : match,
+    )
+    .sort((first, second) => second.score - first.score);
+  const [bestMatch, ...otherMatches] = rankedMatches;
+  if (!bestMatch) {
+    return [];
+  }
+  return [
+    ...otherMatches.map(({ symbolId }) => [bestMatch.symbolId, symbolId]),
+    [bestMatch.symbolId],
+    ...bestMatch.alternativeIds.map((symbolId) => [symbolId]),
+  ];
+}
+
+function choosePicture(
+  pageMatches: SymbolMatch[],
+  topicMatches: SymbolMatch[],
+  neighborPictures: string[][],
+): string[] {
+  const neighborIds = neighborPictures.flat();
+  const specificMatches = pageMatches.filter(({ score }) => score >= SCORE_BY_KIND.ambiguous);
+  const pictures = [
+    ...listPictures(specificMatches, neighborIds),
+    ...listPictures(pageMatches, neighborIds),
+    ...listPictures(topicMatches, neighborIds),
+    ...NEUTRAL_PICTURES,
+  ];
+  return (
+    pictures.find((picture) => !neighborPictures.some((other) => isSamePicture(picture, other))) ?? LAST_RESORT_PICTURE
+  );
+}
+
+function chooseTint(pageIndex: number, neighborImages: SymbolImage[]): Tint {
+  const tints = [...TINT_SEQUENCE.slice(pageIndex % TINT_SEQUENCE.length), ...TINT_SEQUENCE];
+  return tints.find((tint) => neighborImages.every((image) => image.tint !== tint)) ?? 'sky';
+}
+
+/** Gives a symbol picture to every ordinary page that has no image. Other pages and all timestamps are unchanged. */
+export function illustrateStory(story: Story, catalog: SymbolCatalog, skinTone: SkinTone): Story {
+  const pages = listOrdinaryPages(story);
+  const topic = `${story.title}\n${story.situation}`;
+  const storyText = [topic, ...pages.map(getPageText)].join('\n');
+  const topicMatches = catalog.findMatches(topic, storyText);
+
+  for (const [pageIndex, page] of pages.entries()) {
+    if (page.image !== null) {
+      continue;
+    }
+    const neighborImages = [pages[pageIndex - 1]?.image, pages[pageIndex + 1]?.image].filter(
+      (image) => image?.source === 'symbol',
+    );
+    const neighborPictures = neighborImages.map((image) =>
+      image.symbolIds.map((id) => catalog.applySkinTone(id, 'default')),
+    );
+    const picture = choosePicture(catalog.findMatches(getPageText(page), storyText), topicMatches, neighborPictures);
+    const symbolIds = picture.map((id) => catalog.applySkinTone(id, skinTone));
+    pages[pageIndex] = { ...page, image: { source: 'symbol', symbolIds, tint: chooseTint(pageIndex, neighborImages) } };
+  }
+
+  return { ...story, pages: story.pages.map((page) => pages.find(({ id }) => id === page.id) ?? page) };
+}

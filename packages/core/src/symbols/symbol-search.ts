@@ -1,0 +1,46 @@
+import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
+import { listVocabularyEntries } from './vocabulary/vocabulary-entries.ts';
+import { listWordForms, splitWords } from './word-forms.ts';
+
+export interface SymbolDescription {
+  id: string;
+  label: string;
+  tags: string[];
+}
+
+// A shorter word is one edit away from too many others: "beer" would find "bear".
+const FUZZY_MIN_LENGTH = 5;
+const FUZZY_OPTIONS: SearchOptions = { fuzzy: (term) => term.length >= FUZZY_MIN_LENGTH && 0.3, maxFuzzy: 2 };
+
+function createWordQuery(word: string): Query {
+  return { combineWith: 'OR', queries: listWordForms(word), prefix: (form) => form === word };
+}
+
+/** Full-text search over the symbols' names, their emoji tags and the vocabulary. */
+export class SymbolSearch {
+  private readonly index = new MiniSearch({
+    fields: ['name', 'label', 'tags', 'terms'],
+    tokenize: splitWords,
+    searchOptions: { boost: { label: 3, terms: 2 } },
+  });
+
+  constructor(symbols: SymbolDescription[]) {
+    const termsBySymbolId = new Map<string, string[]>();
+    for (const { symbolIds, terms } of listVocabularyEntries()) {
+      // A word of a phrase does not describe the symbol on its own: "fire drill" is a bell, but "fire" is not.
+      const singleWords = terms.filter((term) => !term.includes(' '));
+      for (const symbolId of symbolIds) {
+        termsBySymbolId.set(symbolId, [...(termsBySymbolId.get(symbolId) ?? []), ...singleWords]);
+      }
+    }
+    this.index.addAll(symbols.map((symbol) => ({ ...symbol, name: symbol.id, terms: termsBySymbolId.get(symbol.id) })));
+  }
+
+  /** Symbols that match every word of `text`. Typos are allowed only when nothing matches as typed. */
+  findSymbolIds(text: string): string[] {
+    const query: Query = { combineWith: 'AND', queries: splitWords(text).map(createWordQuery) };
+    const exactResults = this.index.search(query);
+    const results = exactResults.length > 0 ? exactResults : this.index.search(query, FUZZY_OPTIONS);
+    return results.map(({ id }) => String(id));
+  }
+}
