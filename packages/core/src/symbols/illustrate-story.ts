@@ -1,20 +1,25 @@
 import type { Page, SymbolImage, Tint } from '../story/page-schema.ts';
+import { maskReaderName } from '../story/reader-name.ts';
 import { listOrdinaryPages, listSentenceTexts } from '../story/story-content.ts';
 import type { Story } from '../story/story-schema.ts';
+import { listContrastingTints } from './contrasting-tints.ts';
 import type { SkinTone } from './skin-tone.ts';
 import type { SymbolCatalog } from './symbol-catalog.ts';
 import { SCORE_BY_KIND, type SymbolMatch } from './symbol-matcher.ts';
 
-/** Cool and warm tints alternate. */
-const TINT_SEQUENCE: Tint[] = ['sky', 'peach', 'mint', 'butter', 'lilac'];
 /** Pictures that suit any page. With the last resort there are three, because a page has two neighbors. */
 const NEUTRAL_PICTURES = [['slightly-smiling-face'], ['open-book']];
 const LAST_RESORT_PICTURE = ['star'];
 /** Multiplies the score of a symbol that a neighboring page shows. */
 const NEIGHBOR_SCORE_FACTOR = 0.6;
 
-function getPageText(page: Page): string {
-  return listSentenceTexts(page).join('\n');
+function getMatchableText(story: Story, texts: string[]): string {
+  // The vocabulary is English, and would misread French "pain" or Spanish "pie".
+  if (story.language !== 'en') {
+    return '';
+  }
+  // A reader who is named Summer or Bear is not a season or an animal.
+  return maskReaderName(texts.join('\n'), story.answers.readerName);
 }
 
 function isSamePicture(firstIds: string[], secondIds: string[]): boolean {
@@ -57,16 +62,17 @@ function choosePicture(
   );
 }
 
-function chooseTint(pageIndex: number, neighborImages: SymbolImage[]): Tint {
-  const tints = [...TINT_SEQUENCE.slice(pageIndex % TINT_SEQUENCE.length), ...TINT_SEQUENCE];
-  return tints.find((tint) => neighborImages.every((image) => image.tint !== tint)) ?? 'sky';
+function chooseTint(symbolIds: string[], pageIndex: number, neighborImages: SymbolImage[]): Tint {
+  const tints = listContrastingTints(symbolIds, pageIndex);
+  return tints.find((tint) => neighborImages.every((image) => image.tint !== tint)) ?? 'mint';
 }
 
 /** Gives a symbol picture to every ordinary page that has no image. Other pages and all timestamps are unchanged. */
 export function illustrateStory(story: Story, catalog: SymbolCatalog, skinTone: SkinTone): Story {
   const pages = listOrdinaryPages(story);
-  const topic = `${story.title}\n${story.situation}`;
-  const storyText = [topic, ...pages.map(getPageText)].join('\n');
+  const pageTexts = pages.map((page) => getMatchableText(story, listSentenceTexts(page)));
+  const topic = getMatchableText(story, [story.title, story.situation]);
+  const storyText = [topic, ...pageTexts].join('\n');
   const topicMatches = catalog.findMatches(topic, storyText);
 
   for (const [pageIndex, page] of pages.entries()) {
@@ -79,9 +85,16 @@ export function illustrateStory(story: Story, catalog: SymbolCatalog, skinTone: 
     const neighborPictures = neighborImages.map((image) =>
       image.symbolIds.map((id) => catalog.applySkinTone(id, 'default')),
     );
-    const picture = choosePicture(catalog.findMatches(getPageText(page), storyText), topicMatches, neighborPictures);
+    const picture = choosePicture(
+      catalog.findMatches(pageTexts[pageIndex] ?? '', storyText),
+      topicMatches,
+      neighborPictures,
+    );
     const symbolIds = picture.map((id) => catalog.applySkinTone(id, skinTone));
-    pages[pageIndex] = { ...page, image: { source: 'symbol', symbolIds, tint: chooseTint(pageIndex, neighborImages) } };
+    pages[pageIndex] = {
+      ...page,
+      image: { source: 'symbol', symbolIds, tint: chooseTint(symbolIds, pageIndex, neighborImages) },
+    };
   }
 
   return { ...story, pages: story.pages.map((page) => pages.find(({ id }) => id === page.id) ?? page) };

@@ -41,7 +41,7 @@ export const DENTIST_STARTER: StarterDefinition = {
       ],
     },
     {
-      symbolIds: ['health-worker-dark', 'face-with-open-mouth'],
+      symbolIds: ['health-worker-dark', 'tooth'],
       tint: 'lilac',
       sentences: [
         ['descriptive', 'The dentist wears gloves and a mask, and counts my teeth with a tiny mirror.'],
@@ -71,7 +71,7 @@ export const DENTIST_STARTER: StarterDefinition = {
       tint: 'mint',
       sentences: [
         ['descriptive', 'At the end, the chair comes back down and the visit is over.'],
-        ['affirmative', 'Checkups are a good way to take care of my teeth.'],
+        ['affirmative', 'Taking care of my teeth is a good thing to do.'],
       ],
     },
   ],

@@ -33,7 +33,7 @@ export const DOCTOR_STARTER: StarterDefinition = {
     },
     {
       symbolIds: ['woman-health-worker-medium-light', 'red-heart'],
-      tint: 'peach',
+      tint: 'mint',
       sentences: [
         ['descriptive', 'The doctor listens to my heart with a stethoscope.'],
         ['perspective', 'It may feel cold on my skin.'],
@@ -59,7 +59,7 @@ export const DOCTOR_STARTER: StarterDefinition = {
     },
     {
       symbolIds: ['woman-health-worker-medium-light', 'speech-balloon'],
-      tint: 'butter',
+      tint: 'lilac',
       sentences: [
         ['descriptive', 'The doctor and my grown-up talk about how I eat, sleep and play.'],
         ['descriptive', 'Some checkups have a shot, and some do not.'],

@@ -9,7 +9,7 @@ export const INJECTION_STARTER: StarterDefinition = {
   pages: [
     {
       symbolIds: ['adhesive-bandage', 'flexed-biceps-light'],
-      tint: 'peach',
+      tint: 'mint',
       sentences: [
         ['descriptive', 'A vaccine is medicine that teaches my body to stop some germs.'],
         ['descriptive', 'Many vaccines are given as a shot.'],

@@ -29,7 +29,7 @@ export const HEALTH_VOCABULARY: Vocabulary = {
     'face-with-thermometer': 'sick, ill, unwell, flu, have a cold, illness',
     'nauseated-face': 'vomit, throw up, nauseous, stomachache, tummy ache, carsick',
     'adhesive-bandage face-with-head-bandage': 'hurt, pain, sore, ache, headache, injury, heal',
-    'face-with-open-mouth': 'open mouth, open wide',
+    'mouth face-with-open-mouth': 'open mouth, open wide',
     'pinching-hand': 'pinch, poke',
     'flexed-biceps': 'strong, muscle, healthy, brave',
     seedling: 'grow, grow up, puberty',

@@ -47,7 +47,7 @@ export const PEOPLE_VOCABULARY: Vocabulary = {
     'speaking-head speech-balloon': 'talk, speak, voice, conversation, interrupt, speech',
     'speech-balloon mobile-phone': 'message, text, chat, group chat, social media',
     'speech-balloon check-mark-button': 'truth, honest, use word',
-    'name-badge': 'a name, name tag',
+    'identification-card': 'a name, name tag',
     warning: 'danger, dangerous, unsafe, not safe, careful, emergency, watch out',
     'person-shrugging': 'mistake, dont know, not know, oops, accident',
     'magnifying-glass-tilted-left': 'search, look for, get lost, am lost, cannot find, cant find',

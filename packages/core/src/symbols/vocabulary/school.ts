@@ -4,7 +4,7 @@ export const SCHOOL_VOCABULARY: Vocabulary = {
   concrete: {
     'school backpack': 'school, preschool, kindergarten, daycare, nursery, pre k, classroom, campus',
     backpack: 'backpack, school bag, book bag, bookbag, cubby, locker, school supplies',
-    'oncoming-bus bus': 'school bus, field trip, school trip',
+    'bus oncoming-bus': 'school bus, field trip, school trip',
     'bell fire-engine': 'fire drill, fire alarm, smoke alarm, smoke detector',
     'locked school': 'lockdown, lockdown drill, safety drill',
     'memo pencil': 'homework, worksheet, quiz, exam, schoolwork, assignment, spelling test',
