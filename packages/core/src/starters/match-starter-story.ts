@@ -13,14 +13,36 @@ const UNRELATED_PHRASES = [
   'eye doctor',
   'fly kite',
   'free period',
+  'sleep over',
 ];
 
-/** The value of a keyword is its story's id, and null for an unrelated phrase. */
-function createKeywordIndex(): TermIndex<string | null> {
-  const index = new TermIndex<string | null>();
+/** Keywords that also occur in other situations: "waiting at the dentist" is about the dentist. */
+const WEAK_KEYWORDS = new Set([
+  'angry',
+  'check up',
+  'checkup',
+  'crowded',
+  'dr',
+  'loud',
+  'mad',
+  'noise',
+  'noisy',
+  'wait',
+]);
+const WEAK_KEYWORD_SCORE = 0.4;
+
+interface KeywordTarget {
+  storyId: string;
+  score: number;
+}
+
+/** A keyword scores its word count. An unrelated phrase has no target. */
+function createKeywordIndex(): TermIndex<KeywordTarget | null> {
+  const index = new TermIndex<KeywordTarget | null>();
   for (const { id, keywords } of STARTER_DEFINITIONS) {
     for (const keyword of keywords) {
-      index.addTerm(keyword, id);
+      const score = WEAK_KEYWORDS.has(keyword) ? WEAK_KEYWORD_SCORE : keyword.split(' ').length;
+      index.addTerm(keyword, { storyId: id, score });
     }
   }
   for (const phrase of UNRELATED_PHRASES) {
@@ -29,14 +51,14 @@ function createKeywordIndex(): TermIndex<string | null> {
   return index;
 }
 
-/** The starter whose keywords cover the most words of `situation`. A tie goes to the earlier mention. */
+/** The starter whose keywords score highest in `situation`. A tie goes to the earlier mention. */
 export function matchStarterStory(situation: string): Story | undefined {
-  const wordCountsByStoryId = new Map<string, number>();
-  for (const { value: storyId, wordCount } of createKeywordIndex().findMatches(situation)) {
-    if (storyId !== null) {
-      wordCountsByStoryId.set(storyId, (wordCountsByStoryId.get(storyId) ?? 0) + wordCount);
+  const scoresByStoryId = new Map<string, number>();
+  for (const { value: target } of createKeywordIndex().findMatches(situation)) {
+    if (target) {
+      scoresByStoryId.set(target.storyId, (scoresByStoryId.get(target.storyId) ?? 0) + target.score);
     }
   }
-  const [bestStoryId] = [...wordCountsByStoryId].sort(([, first], [, second]) => second - first).map(([id]) => id);
+  const [bestStoryId] = [...scoresByStoryId].sort(([, first], [, second]) => second - first).map(([id]) => id);
   return bestStoryId === undefined ? undefined : findStarterStory(bestStoryId);
 }

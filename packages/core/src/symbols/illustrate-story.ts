@@ -1,4 +1,4 @@
-import type { Page, SymbolImage, Tint } from '../story/page-schema.ts';
+import type { SymbolImage, Tint } from '../story/page-schema.ts';
 import { maskReaderName } from '../story/reader-name.ts';
 import { listOrdinaryPages, listSentenceTexts } from '../story/story-content.ts';
 import type { Story } from '../story/story-schema.ts';
@@ -11,19 +11,26 @@ import { SCORE_BY_KIND, type SymbolMatch } from './symbol-matcher.ts';
 const NEUTRAL_PICTURES = [['slightly-smiling-face'], ['open-book']];
 const LAST_RESORT_PICTURE = ['star'];
 /** Multiplies the score of a symbol that a neighboring page shows. */
-const NEIGHBOR_SCORE_FACTOR = 0.6;
+const NEIGHBOR_SCORE_FACTOR = 0.8;
 
-function getMatchableText(story: Story, texts: string[]): string {
+function getMatchableText(story: Story, lines: string[]): string {
   // The vocabulary is English, and would misread French "pain" or Spanish "pie".
   if (story.language !== 'en') {
     return '';
   }
   // A reader who is named Summer or Bear is not a season or an animal.
-  return maskReaderName(texts.join('\n'), story.answers.readerName);
+  return maskReaderName(lines.join('\n'), story.answers.readerName);
 }
 
 function isSamePicture(firstIds: string[], secondIds: string[]): boolean {
   return firstIds.length === secondIds.length && firstIds.every((symbolId) => secondIds.includes(symbolId));
+}
+
+function prependTopic(matches: SymbolMatch[], topicMatch: SymbolMatch | undefined): SymbolMatch[] {
+  if (!topicMatch) {
+    return matches;
+  }
+  return [{ ...topicMatch, score: Infinity }, ...matches.filter(({ symbolId }) => symbolId !== topicMatch.symbolId)];
 }
 
 /** Pictures of one or two symbols for `matches`, best first. */
@@ -44,22 +51,25 @@ function listPictures(matches: SymbolMatch[], neighborIds: string[]): string[][]
   ];
 }
 
-function choosePicture(
+/** Pictures for a page, best first. */
+function listPagePictures(
   pageMatches: SymbolMatch[],
-  topicMatches: SymbolMatch[],
-  neighborPictures: string[][],
-): string[] {
-  const neighborIds = neighborPictures.flat();
+  topicMatch: SymbolMatch | undefined,
+  neighborIds: string[],
+): string[][] {
   const specificMatches = pageMatches.filter(({ score }) => score >= SCORE_BY_KIND.ambiguous);
-  const pictures = [
+  const genericMatches = pageMatches.filter(({ score }) => score >= SCORE_BY_KIND.generic);
+  return [
     ...listPictures(specificMatches, neighborIds),
-    ...listPictures(pageMatches, neighborIds),
-    ...listPictures(topicMatches, neighborIds),
+    // A generic word such as "okay" says too little on its own, so the topic goes with it.
+    ...listPictures(prependTopic(genericMatches, topicMatch), neighborIds),
     ...NEUTRAL_PICTURES,
   ];
-  return (
-    pictures.find((picture) => !neighborPictures.some((other) => isSamePicture(picture, other))) ?? LAST_RESORT_PICTURE
-  );
+}
+
+function choosePicture(pictures: string[][], neighborPictures: string[][]): string[] {
+  const isUnused = (picture: string[]): boolean => !neighborPictures.some((other) => isSamePicture(picture, other));
+  return pictures.find(isUnused) ?? LAST_RESORT_PICTURE;
 }
 
 function chooseTint(symbolIds: string[], pageIndex: number, neighborImages: SymbolImage[]): Tint {
@@ -70,10 +80,9 @@ function chooseTint(symbolIds: string[], pageIndex: number, neighborImages: Symb
 /** Gives a symbol picture to every ordinary page that has no image. Other pages and all timestamps are unchanged. */
 export function illustrateStory(story: Story, catalog: SymbolCatalog, skinTone: SkinTone): Story {
   const pages = listOrdinaryPages(story);
-  const pageTexts = pages.map((page) => getMatchableText(story, listSentenceTexts(page)));
-  const topic = getMatchableText(story, [story.title, story.situation]);
-  const storyText = [topic, ...pageTexts].join('\n');
-  const topicMatches = catalog.findMatches(topic, storyText);
+  const texts = [[story.title, story.situation], ...pages.map(listSentenceTexts)];
+  const [topicMatches, ...matchesByPage] = catalog.matchTexts(texts.map((lines) => getMatchableText(story, lines)));
+  const topicMatch = topicMatches?.[0];
 
   for (const [pageIndex, page] of pages.entries()) {
     if (page.image !== null) {
@@ -85,12 +94,11 @@ export function illustrateStory(story: Story, catalog: SymbolCatalog, skinTone: 
     const neighborPictures = neighborImages.map((image) =>
       image.symbolIds.map((id) => catalog.applySkinTone(id, 'default')),
     );
-    const picture = choosePicture(
-      catalog.findMatches(pageTexts[pageIndex] ?? '', storyText),
-      topicMatches,
-      neighborPictures,
-    );
-    const symbolIds = picture.map((id) => catalog.applySkinTone(id, skinTone));
+    const pageMatches = matchesByPage[pageIndex] ?? [];
+    // The first picture is the default cover, so it shows the topic.
+    const matches = pageIndex === 0 ? prependTopic(pageMatches, topicMatch) : pageMatches;
+    const pictures = listPagePictures(matches, topicMatch, neighborPictures.flat());
+    const symbolIds = choosePicture(pictures, neighborPictures).map((id) => catalog.applySkinTone(id, skinTone));
     pages[pageIndex] = {
       ...page,
       image: { source: 'symbol', symbolIds, tint: chooseTint(symbolIds, pageIndex, neighborImages) },

@@ -51,24 +51,26 @@ export class SymbolCatalog {
   /** Symbol ids for a search box, best first. Tolerates an unfinished word, an inflection and a typo. */
   search(query: string, skinTone: SkinTone): string[] {
     this.symbolSearch ??= new SymbolSearch(this.listSuitableSymbols());
-    return this.formatResults([...this.suggest(query, 'default'), ...this.symbolSearch.findSymbolIds(query)], skinTone);
+    // The article selects the noun sense of "break" or "watch".
+    const suggestedIds = this.suggest(`a ${query}`, 'default');
+    return this.formatResults([...suggestedIds, ...this.symbolSearch.findSymbolIds(query)], skinTone);
   }
 
   /** Symbol ids for a page's text or a situation, best first. Empty when nothing fits. */
   suggest(text: string, skinTone: SkinTone): string[] {
-    const matches = this.findMatches(text);
+    const matches = this.matchTexts([text]).flat();
     const bestIds = matches.map((match) => match.symbolId);
     return this.formatResults([...bestIds, ...matches.flatMap((match) => match.alternativeIds)], skinTone);
   }
 
-  /** The scored matches behind `suggest`, without skin tones. `context` selects the sense of an ambiguous word. */
-  findMatches(text: string, context: string = text): SymbolMatch[] {
+  /** The scored matches of each of one story's `texts`, without skin tones. */
+  matchTexts(texts: string[]): SymbolMatch[][] {
     this.symbolMatcher ??= new SymbolMatcher(
       this.listSuitableSymbols()
         .filter(({ isObject }) => isObject)
         .map(({ id }) => id),
     );
-    return this.symbolMatcher.findMatches(text, context);
+    return this.symbolMatcher.matchTexts(texts);
   }
 
   private findBody(symbolId: string): string | undefined {

@@ -10,30 +10,38 @@ export interface SymbolDescription {
 
 // A shorter word is one edit away from too many others: "beer" would find "bear".
 const FUZZY_MIN_LENGTH = 5;
-const FUZZY_OPTIONS: SearchOptions = { fuzzy: (term) => term.length >= FUZZY_MIN_LENGTH && 0.3, maxFuzzy: 2 };
+const FUZZY_OPTIONS: SearchOptions = { fuzzy: (term) => term.length >= FUZZY_MIN_LENGTH && 0.25, maxFuzzy: 2 };
 
 function createWordQuery(word: string): Query {
-  return { combineWith: 'OR', queries: listWordForms(word), prefix: (form) => form === word };
+  return {
+    combineWith: 'OR',
+    queries: listWordForms(word),
+    prefix: (form) => form === word,
+  };
 }
 
 /** Full-text search over the symbols' names, their emoji tags and the vocabulary. */
 export class SymbolSearch {
   private readonly index = new MiniSearch({
-    fields: ['name', 'label', 'tags', 'terms'],
+    fields: ['name', 'label', 'tags', 'words', 'phrases'],
     tokenize: splitWords,
-    searchOptions: { boost: { label: 3, terms: 2 } },
+    // One word of a phrase says little: "fire drill" is a bell, but "fire" is not.
+    searchOptions: { boost: { label: 3, words: 2, phrases: 0.3 } },
   });
 
   constructor(symbols: SymbolDescription[]) {
     const termsBySymbolId = new Map<string, string[]>();
     for (const { symbolIds, terms } of listVocabularyEntries()) {
-      // A word of a phrase does not describe the symbol on its own: "fire drill" is a bell, but "fire" is not.
-      const singleWords = terms.filter((term) => !term.includes(' '));
       for (const symbolId of symbolIds) {
-        termsBySymbolId.set(symbolId, [...(termsBySymbolId.get(symbolId) ?? []), ...singleWords]);
+        termsBySymbolId.set(symbolId, [...(termsBySymbolId.get(symbolId) ?? []), ...terms]);
       }
     }
-    this.index.addAll(symbols.map((symbol) => ({ ...symbol, name: symbol.id, terms: termsBySymbolId.get(symbol.id) })));
+    for (const symbol of symbols) {
+      const terms = termsBySymbolId.get(symbol.id) ?? [];
+      const words = terms.filter((term) => !term.includes(' '));
+      const phrases = terms.filter((term) => term.includes(' '));
+      this.index.add({ ...symbol, name: symbol.id, words, phrases });
+    }
   }
 
   /** Symbols that match every word of `text`. Typos are allowed only when nothing matches as typed. */

@@ -1,6 +1,7 @@
 import { listWordForms, splitWords } from './word-forms.ts';
 
 const DETERMINERS = new Set(['a', 'an', 'the', 'my', 'your', 'his', 'her', 'our', 'their', 'some']);
+const NEGATIONS = new Set(['no', 'not', 'never', 'dont', 'doesnt', 'isnt', 'arent', 'wont', 'without']);
 const CLAUSE_BOUNDARY = /[.,;:!?()"“”\n]/;
 
 interface Token {
@@ -13,9 +14,10 @@ interface IndexedTerm<Value> {
   value: Value;
 }
 
-interface TermMatch<Value> {
+export interface TermMatch<Value> {
   value: Value;
   wordCount: number;
+  isNegated: boolean;
 }
 
 function splitTokens(text: string): Token[] {
@@ -60,7 +62,8 @@ export class TermIndex<Value> {
       while (startIndex < tokens.length) {
         const term = this.findMostSpecificTerm(tokens, startIndex);
         if (term) {
-          matches.push({ value: term.value, wordCount: term.tokens.length });
+          const isNegated = NEGATIONS.has(tokens[startIndex - 1]?.word ?? '');
+          matches.push({ value: term.value, wordCount: term.tokens.length, isNegated });
         }
         startIndex += term?.tokens.length ?? 1;
       }

@@ -5,6 +5,7 @@ function listGenderVariants(name: string): string[] {
 const WEAPONS_AND_VIOLENCE = [
   'axe',
   'bomb',
+  'boomerang',
   'bow-and-arrow',
   'boxing-glove',
   'carpentry-saw',
@@ -22,12 +23,14 @@ const WEAPONS_AND_VIOLENCE = [
   'oncoming-fist',
   'person-fencing',
   'pick',
+  'shield',
   'trident-emblem',
   'water-pistol',
   ...listGenderVariants('wrestling'),
 ];
 
 const ALCOHOL_TOBACCO_AND_GAMBLING = [
+  'amphora',
   'beer-mug',
   'bottle-with-popping-cork',
   'cigarette',

@@ -1,6 +1,7 @@
 const IRREGULAR_FORMS = new Map(
   Object.entries({
     ate: 'eat',
+    being: 'be',
     bought: 'buy',
     brought: 'bring',
     built: 'build',
@@ -65,7 +66,11 @@ const SHORT_CLOSED_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
 
 /** A lowercase English word, followed by each base form that it may be an inflection of. */
 export function listWordForms(word: string): string[] {
-  const forms = [word, IRREGULAR_FORMS.get(word) ?? word];
+  const irregularBase = IRREGULAR_FORMS.get(word);
+  if (irregularBase) {
+    return [word, irregularBase];
+  }
+  const forms = [word];
   const verbStem = word.replace(VERB_SUFFIX, '');
   if (verbStem.length > 2 && !SHORT_CLOSED_SYLLABLE.test(verbStem)) {
     forms.push(verbStem);
@@ -76,11 +81,11 @@ export function listWordForms(word: string): string[] {
   return [...new Set(forms)];
 }
 
-/** Lowercase words without accents, apostrophes or a possessive ending. */
+/** Lowercase words without accents, apostrophes or clitics: "she’ll" is "she", not "shell". */
 export function splitWords(text: string): string[] {
   const plainText = text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/\p{M}|['’]s\b|['’]/gu, '');
+    .replace(/\p{M}|['’](?:s|d|m|ll|re|ve)\b|['’]/gu, '');
   return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }

@@ -5,7 +5,18 @@ export const INJECTION_STARTER: StarterDefinition = {
   title: 'Getting a shot',
   situation: 'Getting a shot or a vaccine',
   ageBand: '6-8',
-  keywords: ['shot', 'get shot', 'injection', 'vaccine', 'vaccination', 'vaccinated', 'immunization', 'needle', 'jab'],
+  keywords: [
+    'shot',
+    'get shot',
+    'flu shot',
+    'injection',
+    'vaccine',
+    'vaccination',
+    'vaccinated',
+    'immunization',
+    'needle',
+    'jab',
+  ],
   pages: [
     {
       symbolIds: ['adhesive-bandage', 'flexed-biceps-light'],

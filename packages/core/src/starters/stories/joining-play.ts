@@ -7,6 +7,7 @@ export const JOINING_PLAY_STARTER: StarterDefinition = {
   ageBand: '6-8',
   keywords: [
     'join play',
+    'join other',
     'join in',
     'join game',
     'join group',

@@ -8,7 +8,7 @@ export const LOSING_A_GAME_STARTER: StarterDefinition = {
   keywords: [
     'lose game',
     'lose at',
-    'losing',
+    'hate losing',
     'sore loser',
     'not win',
     'win',

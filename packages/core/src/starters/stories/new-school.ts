@@ -8,7 +8,6 @@ export const NEW_SCHOOL_STARTER: StarterDefinition = {
   keywords: [
     'new school',
     'start school',
-    'go to school',
     'first day of school',
     'first day at school',
     'back to school',

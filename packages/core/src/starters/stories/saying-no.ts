@@ -81,7 +81,7 @@ export const SAYING_NO_STARTER: StarterDefinition = {
       sentences: [
         ['descriptive', 'Other people have boundaries too.'],
         ['descriptive', 'Going quiet or moving away may be their way of saying no.'],
-        ['directive', 'When someone tells me no, I will stop.'],
+        ['affirmative', 'It is important to stop when someone tells me no.'],
       ],
     },
     {

@@ -7,6 +7,7 @@ export const STOPPING_AN_ACTIVITY_STARTER: StarterDefinition = {
   ageBand: '6-8',
   keywords: [
     'stop activity',
+    'stop favorite activity',
     'stop play',
     'stop game',
     'stop video game',

@@ -39,7 +39,7 @@ export const FEELINGS_VOCABULARY: Vocabulary = {
     'face-savoring-food tongue': 'taste, yummy, tasty, delicious, flavor',
     'bright-button sunglasses': 'bright',
     'hot-face thermometer': 'hot',
-    'cold-face snowflake': 'cold, chilly, freezing, shiver',
+    'snowflake cold-face': 'cold, chilly, freezing, shiver',
     'hand-with-fingers-splayed': 'touch, itchy, scratchy, texture',
     'raising-hands': 'flap, stim, cheer, flap hand',
     'raised-fist': 'squeeze, fist',

@@ -30,7 +30,7 @@ export const FOOD_VOCABULARY: Vocabulary = {
     peanuts: 'peanut, nut, peanut butter',
     pancakes: 'pancake',
     'chocolate-bar': 'chocolate',
-    cookie: 'cracker, biscuit',
+    cookie: 'cracker',
     doughnut: 'donut',
     cupcake: 'dessert, muffin, a treat',
     'soft-ice-cream': 'ice cream, popsicle',
@@ -40,6 +40,10 @@ export const FOOD_VOCABULARY: Vocabulary = {
     'basket sandwich': 'picnic',
   },
   action: {
-    'fork-and-knife-with-plate face-savoring-food': 'eat, hungry, take a bite, feed',
+    'fork-and-knife-with-plate face-savoring-food': 'eat, hungry, take a bite',
+  },
+  ambiguous: {
+    'poultry-leg chicken': 'chicken',
+    'bowl-with-spoon baby-bottle': 'feed',
   },
 };

@@ -35,6 +35,7 @@ export const HEALTH_VOCABULARY: Vocabulary = {
     seedling: 'grow, grow up, puberty',
   },
   ambiguous: {
+    'bell tooth': 'drill',
     mouth: 'mouth, lip, chew, swallow, throat, spit',
     'mouth fork-and-knife-with-plate': 'bite',
     tongue: 'tongue, lick',

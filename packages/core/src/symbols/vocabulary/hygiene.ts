@@ -26,7 +26,7 @@ export const HYGIENE_VOCABULARY: Vocabulary = {
   },
   action: {
     'soap bubbles': 'wash, scrub',
-    droplet: 'wet, rinse, spray, drip, sweat, spill',
+    droplet: 'wet, towel, rinse, spray, drip, sweat, spill',
     'person-curly-hair hair-pick': 'hair',
   },
   ambiguous: {

@@ -1,9 +1,11 @@
-/** Symbol names that usually mean something else in a story. */
-const MISLEADING_NAMES = [
+/** Symbol names and inflections that usually mean something else in a story. */
+const MISLEADING_WORDS = [
   'bat',
+  'booked',
   'clamp',
   'cricket',
   'gear',
+  'kinds',
   'label',
   'link',
   'mate',
@@ -13,50 +15,32 @@ const MISLEADING_NAMES = [
   'rose',
   'scroll',
   'seal',
-  'shield',
   'thread',
+  'trained',
+  'training',
 ];
 
 /** Phrases in which a vocabulary word loses its usual meaning. */
 const MISLEADING_PHRASES = [
-  'all kinds',
   'bear with',
   'bug me',
   'cannot bear',
   'cant bear',
   'count on',
-  'dont like',
-  'duck down',
   'feel like',
   'hand in',
   'hand out',
-  'is called',
-  'are called',
   'kind of',
   'look after',
   'look like',
-  'make sure',
-  'next to',
-  'no one',
-  'not fun',
-  'not happy',
-  'not hurt',
-  'not like',
-  'not mad',
-  'not angry',
-  'not okay',
   'on the other hand',
+  'period of',
   'run out',
-  'so far',
   'sound like',
   'stand for',
-  'turn into',
-  'turn off',
-  'turn on',
-  'turn out',
-  'wont hurt',
-  'doesnt hurt',
+  'stop working',
+  'the rest of',
 ];
 
 /** Terms that suggest no symbol. */
-export const IGNORED_TERMS = [...MISLEADING_NAMES, ...MISLEADING_PHRASES];
+export const IGNORED_TERMS = [...MISLEADING_WORDS, ...MISLEADING_PHRASES];

@@ -33,7 +33,7 @@ export const PEOPLE_VOCABULARY: Vocabulary = {
     'raised-hand': 'high five',
     'right-facing-fist left-facing-fist': 'fist bump',
     'open-hands': 'gentle hand, safe hand, kind hand, hands to myself, nice hand',
-    'raised-hand stop-sign': 'hit, kick, push, grab, punch, shove',
+    'raised-hand stop-sign': 'push, grab, punch, shove',
     'stop-sign raised-hand': 'stop',
     'person-gesturing-no': 'say no, no thank you, no thanks, consent, boundary',
     'left-right-arrow person-standing': 'personal space, need space, more space, too close, step back, distance',
@@ -50,7 +50,7 @@ export const PEOPLE_VOCABULARY: Vocabulary = {
     'identification-card': 'a name, name tag',
     warning: 'danger, dangerous, unsafe, not safe, careful, emergency, watch out',
     'person-shrugging': 'mistake, dont know, not know, oops, accident',
-    'magnifying-glass-tilted-left': 'search, look for, get lost, am lost, cannot find, cant find',
+    'magnifying-glass-tilted-left': 'search, look for, get lost, cannot find, cant find',
   },
   generic: {
     person: 'adult, grown up, grownup, parent, caregiver, babysitter, sitter, nanny, person, helper, worker',

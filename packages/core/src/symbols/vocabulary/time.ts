@@ -10,7 +10,7 @@ export const TIME_VOCABULARY: Vocabulary = {
   action: {
     'hourglass-not-done timer-clock': 'wait, be patient, patience, patiently',
     'crescent-moon night-with-stars': 'night, nighttime, tonight, moon, overnight',
-    'night-with-stars': 'dark, darkness',
+    'night-with-stars': 'the dark, get dark, is dark, be dark, darkness',
     'check-mark-button chequered-flag': 'all done',
     'shuffle-tracks-button': 'change of plan, plan change, transition',
   },
@@ -21,7 +21,7 @@ export const TIME_VOCABULARY: Vocabulary = {
   },
   generic: {
     'timer-clock': 'minute, seconds',
-    'mantelpiece-clock': 'time, hour, later, soon, early',
+    'mantelpiece-clock': 'hour, later, early, a while, take time, long time, how long',
     'spiral-calendar tear-off-calendar': 'tomorrow, week, weekend, month, year, date',
     'tear-off-calendar': 'monday, tuesday, wednesday, thursday, friday, saturday, sunday',
     sun: 'day, today, afternoon, warm',

@@ -2,11 +2,12 @@ import type { Vocabulary } from './vocabulary.ts';
 
 export const TRANSPORT_VOCABULARY: Vocabulary = {
   concrete: {
-    automobile: 'car, drive, parking lot, parking, car ride, road trip, car wash, van, carpool, traffic',
+    'automobile seat':
+      'car, park car, drive, parking lot, parking, car ride, road trip, car wash, van, carpool, traffic',
     seat: 'car seat, seat belt, seatbelt, buckle, booster seat',
-    bus: 'bus driver, ride bus, city bus',
+    'bus seat': 'bus, bus driver, ride bus, city bus',
     'bus-stop': 'my stop',
-    airplane: 'plane, flight, fly, jet',
+    'airplane seat': 'airplane, plane, flight, fly, jet',
     'airplane-departure': 'airport, takeoff, runway, plane take off',
     'airplane-arrival': 'landing, plane land, we land',
     fly: 'a fly',
@@ -29,6 +30,7 @@ export const TRANSPORT_VOCABULARY: Vocabulary = {
     elevator: 'escalator',
   },
   action: {
+    'eyes left-right-arrow': 'look both ways, look left',
     'person-walking footprints': 'walk, sidewalk, walking feet',
     'luggage world-map': 'travel, trip, journey',
   },
@@ -36,11 +38,11 @@ export const TRANSPORT_VOCABULARY: Vocabulary = {
     'backpack luggage package': 'pack',
     'automobile bus taxi train': 'driver',
     'automobile bus bicycle horse train ferris-wheel airplane elevator': 'ride',
-    'chair seat': 'sit, sit down',
+    'chair seat': 'sit, sit down, seat',
   },
   generic: {
     'person-standing': 'stand',
-    footprints: 'step, follow',
+    footprints: 'stairs, upstairs, downstairs',
     door: 'leave, arrive',
   },
 };
