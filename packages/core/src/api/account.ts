@@ -14,12 +14,15 @@ export const accountSchema = z.object({
   storyCredits: z.int(),
   pictureCredits: z.int(),
   allowanceResetAt: z.iso.datetime().nullable(),
+  /** The ids of the entries of `GET /blocked-authors`, not account ids. */
   blockedAuthors: z.array(z.string()),
+  contentRulesAccepted: z.boolean(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
 export const accountUpdateSchema = z.strictObject({
   cloudConsent: z.boolean().optional(),
   syncEnabled: z.boolean().optional(),
+  contentRulesAccepted: z.literal(true).optional(),
 });
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;

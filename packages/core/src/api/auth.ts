@@ -14,5 +14,8 @@ export const codeVerificationSchema = z.object({
 });
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 
+/** `deviceSecret` is random text from a secure source, such as two UUIDs. */
+export const deviceSignInSchema = z.object({ deviceSecret: z.string().min(32).max(256) });
+
 export const sessionSchema = z.object({ token: z.string(), account: accountSchema });
 export type Session = z.infer<typeof sessionSchema>;

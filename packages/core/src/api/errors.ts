@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { rateLimitNameSchema } from './limits.ts';
 
 export const errorCodeSchema = z.enum([
   'invalid_request',
@@ -18,7 +19,26 @@ export const errorCodeSchema = z.enum([
   'generation_running',
   'generation_cancelled',
   'idempotency_key_reused',
+  'invalid_signature',
+  'unsupported_media',
+  'media_quota_exceeded',
+  'invalid_invite',
+  'own_invite',
+  'member_limit_reached',
+  'content_rules_required',
+  'author_banned',
+  'email_in_use',
+  'invalid_receipt',
+  'subscription_inactive',
+  'subscription_in_use',
+  'store_unavailable',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-export const errorResponseSchema = z.object({ code: errorCodeSchema, message: z.string() });
+export const errorResponseSchema = z.object({
+  code: errorCodeSchema,
+  message: z.string(),
+  /** Set with `rate_limited`: the key of `RATE_LIMITS` that was exceeded. */
+  rateLimitName: rateLimitNameSchema.optional(),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
