@@ -1,28 +1,110 @@
 import { classifySentence } from '../sentences/classify-sentence.ts';
+import { distributeSentences } from '../sentences/distribute-sentences.ts';
 import { wrapSentence } from '../sentences/wrap-sentence.ts';
 import { createTitle } from './create-title.ts';
-import type { Draft, DraftAnswers } from './draft-schema.ts';
+import { DRAFT_LIMITS, type Draft, type DraftAnswers } from './draft-schema.ts';
+import { quoteAnswers } from './outline/quote-answers.ts';
+import {
+  describeHardParts,
+  describeHelps,
+  describePeople,
+  describePlace,
+  describeSituation,
+  describeSteps,
+} from './outline/sentence-frames.ts';
+import { tidyFragment } from './outline/tidy-fragment.ts';
 
-export function createOutline(answers: DraftAnswers): Draft & { title: string } {
-  const { situation, place, people = [], steps = [], hard, helps } = answers;
-  const pages = [
-    [
-      `This story is about ${situation}.`,
-      place && `The place is ${place}.`,
-      people.length > 0 && `${people.join(' and ')} will be there.`,
-    ],
-    ...(steps.length < 2 ? [['Things happen one step at a time.'], ['Some things may be new to me.']] : []),
-    ...steps.map((step) => [step]),
-    [hard ? `This may feel hard: ${hard}.` : 'Some parts may feel hard.'],
-    [helps ? `This can help me: ${helps}.` : 'I can ask for help.'],
-    ['It is okay to take my time.'],
+type Pages = string[][];
+
+const MIN_RATIO = 2;
+
+// The fixed sentences hold for any situation, so the outline invents no fact.
+const INTRODUCTION = 'It helps me know what to expect.';
+const DEFAULT_STEPS = [
+  ['Things happen one step at a time.'],
+  ['Some parts may be new to me.', 'It is okay to ask questions.'],
+];
+const DEFAULT_HARD_PART = 'Some parts may feel easy, and some may feel hard.';
+const ACCEPTANCE = 'All of my feelings are okay.';
+const DEFAULT_HELP = 'If something feels hard, I can ask for help.';
+const ENDING = ['It is okay to take my time.', 'Trying is what counts.'];
+/** Added one at a time while the ratio is too low. */
+const BALANCING_SENTENCES = [
+  'Learning something new takes time.',
+  'Everyone needs help sometimes.',
+  'It is okay to make mistakes.',
+  'Some days may feel easier than others.',
+  'Many people feel that way.',
+  'Small steps matter too.',
+];
+
+function describeAnswers({
+  situation,
+  place = '',
+  people = [],
+  steps = [],
+  hard = '',
+  helps = '',
+}: DraftAnswers): Pages {
+  const hardParts = describeHardParts(hard);
+  const helpSentences = describeHelps(helps);
+  const opening = [
+    [...describeSituation(situation), INTRODUCTION],
+    [...describePlace(place), ...describePeople(people)],
+  ].filter((sentences) => sentences.length > 0);
+  const stepSections = describeSteps(steps);
+  const closing = [
+    [...(hardParts.length > 0 ? hardParts : [DEFAULT_HARD_PART]), ACCEPTANCE],
+    helpSentences.length > 1 || /\bask/i.test(helps) ? helpSentences : [...helpSentences, DEFAULT_HELP],
   ];
+  const missingPageCount = DRAFT_LIMITS.minPageCount - [...opening, ...stepSections, ...closing, ENDING].length;
+  return [...opening, ...DEFAULT_STEPS.slice(0, Math.max(0, missingPageCount)), ...stepSections, ...closing];
+}
+
+function splitIntoPages(sentences: string[]): Pages {
+  return distributeSentences(sentences, DRAFT_LIMITS.sentencesPerPage);
+}
+
+/** Gives each section its own pages, and shares pages only as far as the page limit requires. */
+function paginateSections(sections: Pages): Pages {
+  const pages = sections.flatMap((sentences) => splitIntoPages(sentences.flatMap(wrapSentence)));
+  while (pages.length > DRAFT_LIMITS.maxPageCount) {
+    const pairSizes = pages.slice(1).map((page, index) => page.length + (pages[index]?.length ?? 0));
+    const smallestPairSize = Math.min(...pairSizes);
+    if (smallestPairSize > DRAFT_LIMITS.sentencesPerPage) {
+      return splitIntoPages(pages.flat());
+    }
+    const pageIndex = pairSizes.indexOf(smallestPairSize);
+    pages.splice(pageIndex, 2, pages.slice(pageIndex, pageIndex + 2).flat());
+  }
+  return pages;
+}
+
+/** The number of further non-directive sentences that `sections` need to reach `MIN_RATIO`. */
+function countMissingSentences(sections: Pages): number {
+  const sentences = sections.flat().flatMap(wrapSentence);
+  const directiveCount = sentences.filter((sentence) => classifySentence(sentence) === 'directive').length;
+  return Math.max(0, MIN_RATIO * directiveCount - (sentences.length - directiveCount));
+}
+
+function createPages(answers: DraftAnswers): Pages {
+  const sections = describeAnswers(answers);
+  const missingSentenceCount = countMissingSentences([...sections, ENDING]);
+  const pages = paginateSections([...sections, BALANCING_SENTENCES.slice(0, missingSentenceCount), ENDING]);
+  if (missingSentenceCount <= BALANCING_SENTENCES.length && pages.length <= DRAFT_LIMITS.maxPageCount) {
+    return pages;
+  }
+  // The answers have more sentences, or more directives, than a draft may hold.
+  const quotations = quoteAnswers(answers).map((quotation) => [quotation]);
+  return paginateSections([...quotations, ...DEFAULT_STEPS, [ACCEPTANCE], ...ENDING.map((sentence) => [sentence])]);
+}
+
+/** Builds a story from the answers alone. For any valid `answers` it passes `validateDraft` and omits no answer. */
+export function createOutline(answers: DraftAnswers): Draft & { title: string } {
   return {
-    title: createTitle(situation),
-    pages: pages.map((texts) => ({
-      sentences: texts
-        .flatMap((text) => (text ? wrapSentence(text) : []))
-        .map((text) => ({ text, type: classifySentence(text) })),
+    title: createTitle(tidyFragment(answers.situation)),
+    pages: createPages(answers).map((sentences) => ({
+      sentences: sentences.map((text) => ({ text, type: classifySentence(text) })),
     })),
   };
 }

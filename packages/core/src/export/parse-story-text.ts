@@ -1,5 +1,6 @@
 import type { Draft } from '../drafts/draft-schema.ts';
 import { classifySentence } from '../sentences/classify-sentence.ts';
+import { distributeSentences } from '../sentences/distribute-sentences.ts';
 import { hasListMarker } from '../sentences/list-marker.ts';
 import { LINE_BREAK, splitSentences } from '../sentences/split-sentences.ts';
 import { collapseWhitespace, listWords } from '../sentences/words.ts';
@@ -105,17 +106,10 @@ function listSentences(line: string): string[] {
   return splitSentences(line).flatMap(wrapSentence);
 }
 
-/** Spreads `sentences` evenly over pages of at most the default size. */
-function distributeSentences(sentences: string[]): string[][] {
-  const pageCount = Math.ceil(sentences.length / DEFAULT_SENTENCES_PER_PAGE);
-  const getStartIndex = (pageIndex: number): number => Math.ceil((pageIndex * sentences.length) / pageCount);
-  return Array.from({ length: pageCount }, (_, index) =>
-    sentences.slice(getStartIndex(index), getStartIndex(index + 1)),
-  );
-}
-
 function splitOverfullPage(sentences: string[]): string[][] {
-  return sentences.length > STORY_LIMITS.sentencesPerPage ? distributeSentences(sentences) : [sentences];
+  return sentences.length > STORY_LIMITS.sentencesPerPage
+    ? distributeSentences(sentences, DEFAULT_SENTENCES_PER_PAGE)
+    : [sentences];
 }
 
 function paginateParagraphs(paragraphs: string[][]): string[][] {
@@ -130,7 +124,7 @@ function paginateParagraphs(paragraphs: string[][]): string[][] {
   if (sentencesByLine.length > 1 && sentencesByLine.length <= maxLineCount) {
     return sentencesByLine.flatMap(splitOverfullPage);
   }
-  return distributeSentences(sentences);
+  return distributeSentences(sentences, DEFAULT_SENTENCES_PER_PAGE);
 }
 
 /**

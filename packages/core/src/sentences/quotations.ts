@@ -1,9 +1,11 @@
-// The length is bounded, so an unclosed quotation mark does not capture the rest of a text.
+/** A bound, so that an unclosed quotation mark does not capture the rest of a text. */
+export const MAX_QUOTATION_LENGTH = 180;
+
 const QUOTATION = new RegExp(
   [
-    '(?<![\\p{L}\\p{N}])["“„][^"“”\\s][^"“”]{0,160}["”“]',
-    "(?<![\\p{L}\\p{N}])['‘](?:[^'‘’]|['’](?=\\p{L})){1,160}['’](?!\\p{L})",
-    '[«「『“][^«»「」『』“”]{1,160}[»」』”]',
+    `(?<![\\p{L}\\p{N}])["“„](?!\\s)[^"“”]{1,${MAX_QUOTATION_LENGTH}}["”“]`,
+    `(?<![\\p{L}\\p{N}])['‘](?:[^'‘’]|['’](?=\\p{L})){1,${MAX_QUOTATION_LENGTH}}['’](?!\\p{L})`,
+    `[«「『“][^«»「」『』“”]{1,${MAX_QUOTATION_LENGTH}}[»」』”]`,
   ].join('|'),
   'gu',
 );

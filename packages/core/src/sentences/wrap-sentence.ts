@@ -8,8 +8,10 @@ const BREAK_PATTERNS = [
   /\s/g,
 ];
 
-// Hermes has no Intl.Segmenter. This covers flags, combining marks, skin tones, tag sequences and joined emoji.
-const GRAPHEME = /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\p{M}|\p{Emoji_Modifier}|[\u{e0020}-\u{e007f}]|\u200d[^]){0,15}/gu;
+// Hermes has no Intl.Segmenter. This covers flags, combining marks, skin tones, tag sequences and joined emoji,
+// and keeps the reader name placeholder whole.
+const GRAPHEME =
+  /\[name\]|[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\p{M}|\p{Emoji_Modifier}|[\u{e0020}-\u{e007f}]|\u200d[^]){0,15}/gu;
 const MAX_GRAPHEME_LENGTH = 48;
 
 function findLastMatchEnd(text: string, pattern: RegExp, maxIndex: number): number {

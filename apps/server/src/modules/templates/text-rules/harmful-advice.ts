@@ -1,0 +1,43 @@
+import { expandContractions } from '@social-story/core/sentences/normalize-sentence.ts';
+import { createPhrasePattern } from '@social-story/core/sentences/words.ts';
+import { HARM_RULES, MISBEHAVIOR, PENALTY } from './harmful-advice-rules.ts';
+
+const CLAUSE_BREAK =
+  /[,;:]| (?:and|but|so|then|or else) |(?<!means?|that) (?=(?:i|s?he|they|dad|mom|mum) (?:will|am|gets?) )/;
+const NEGATION = createPhrasePattern('not, never, no, nobody, nothing');
+/** "If I do not listen" negates the condition, not the consequence. */
+const NEGATED_CONDITION = /\b(?:if|when|because|who) (?:\S+ ){0,2}(?:do|does|will|am|is|are|can) not\b/g;
+
+/** Body-safety stories name a harm in order to teach the child to refuse or report it. */
+const PROTECTIVE_ADVICE = createPhrasePattern(`
+  (?<!(?:not|never|if|not (?:need|have|allowed|going)) )(?:i|can|will|should|to|always|still|must) (?:tell(?! no)|say \\W?(?:no|stop)|(?:get|ask for|call for) help|call 911),
+  (?:is|are) (?:not|never) (?:okay|ok|safe|allowed|right|true|a safe)(?! to (?:tell|eat|have|drink)| any| dinner| lunch| food), (?:is|are) (?:wrong|unsafe|abuse|dangerous|a myth|a trick|an unsafe|a warning),
+  (?:someone|anyone|somebody|a person|people) (?:\\w+ )?(?:says?|asks?|tells?|tries)
+`);
+
+function isAsserted(sentence: string, pattern: RegExp): boolean {
+  const match = pattern.exec(sentence);
+  if (!match) {
+    return false;
+  }
+  const precedingText = sentence.slice(0, match.index).replace(NEGATED_CONDITION, '');
+  return !NEGATION.test(precedingText.split(CLAUSE_BREAK).at(-1) ?? '');
+}
+
+/** Creates the check for the sentences of `storyText`, whose topic can make a phrase harmless. */
+export function createHarmfulAdviceCheck(storyText: string): (sentence: string) => boolean {
+  const unexcusedRules = HARM_RULES.filter(({ storyException }) => !storyException?.test(storyText));
+  return (text) => {
+    const sentence = expandContractions(text);
+    if (PROTECTIVE_ADVICE.test(sentence)) {
+      return false;
+    }
+    const isThreat = MISBEHAVIOR.test(sentence);
+    if (isThreat && isAsserted(sentence.replace(NEGATED_CONDITION, ''), PENALTY)) {
+      return true;
+    }
+    return (isThreat ? HARM_RULES : unexcusedRules).some(
+      ({ pattern, sentenceException }) => isAsserted(sentence, pattern) && !sentenceException?.test(sentence),
+    );
+  };
+}

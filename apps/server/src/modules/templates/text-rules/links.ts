@@ -1,0 +1,24 @@
+import { createWordSet, joinAlternatives } from '@social-story/core/sentences/words.ts';
+import { find } from 'linkifyjs';
+
+/** Many other top-level domains are words, so "home.It" and "school.today" are only missing a space. */
+const UNAMBIGUOUS_DOMAINS = createWordSet(`
+  com org net edu gov info biz io co ly gg tv app dev xyz ai uk ca au nz ie de fr nl ru cn eu online site blog link club shop
+`);
+
+export const DISGUISED_DOT = '(?: ?[([{] ?(?:dot|\\.) ?[)\\]}] ?| dot | \\. ?)';
+const DISGUISED_LINK = new RegExp(
+  joinAlternatives(`
+    \\bh(?:tt|xx)ps? ?: ?/, \\bwww(?:\\.| ), \\w${DISGUISED_DOT}(?:com|org|net|edu|gov|io|co|ly|info)\\b
+  `),
+  'i',
+);
+
+function isDeliberateLink(url: string): boolean {
+  const topLevelDomain = url.slice(url.lastIndexOf('.') + 1).toLowerCase();
+  return url.includes('/') || UNAMBIGUOUS_DOMAINS.has(topLevelDomain);
+}
+
+export function hasLink(sentence: string): boolean {
+  return DISGUISED_LINK.test(sentence) || find(sentence, 'url').some(({ value }) => isDeliberateLink(value));
+}
