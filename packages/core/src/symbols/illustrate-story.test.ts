@@ -80,7 +80,7 @@ test('does not read the reader name as a word', () => {
 test('does not read another language as English', () => {
   const [image] = createImages({ language: 'fr', pages: createPages(['Je mange du pain.']) });
 
-  expect(image?.symbolIds).toEqual(['slightly-smiling-face']);
+  expect(image?.symbolIds).toEqual(['open-book']);
 });
 
 test.each(['I see a giraffe.', 'A kite and a balloon.', ''])(
@@ -99,11 +99,7 @@ test('avoids the picture of the next page in any skin tone', () => {
 });
 
 test('fills a blank page between the two neutral pictures', () => {
-  const pages = [
-    createIllustratedPage('slightly-smiling-face'),
-    createTestPage([]),
-    createIllustratedPage('open-book'),
-  ];
+  const pages = [createIllustratedPage('speech-balloon'), createTestPage([]), createIllustratedPage('open-book')];
 
   expect(createImages({ pages })[1]?.symbolIds).toEqual(['star']);
 });

@@ -8,7 +8,7 @@ import type { SymbolCatalog } from './symbol-catalog.ts';
 import { SCORE_BY_KIND, type SymbolMatch } from './symbol-matcher.ts';
 
 /** Pictures that suit any page. With the last resort there are three, because a page has two neighbors. */
-const NEUTRAL_PICTURES = [['slightly-smiling-face'], ['open-book']];
+const NEUTRAL_PICTURES = [['open-book'], ['speech-balloon']];
 const LAST_RESORT_PICTURE = ['star'];
 /** Multiplies the score of a symbol that a neighboring page shows. */
 const NEIGHBOR_SCORE_FACTOR = 0.8;

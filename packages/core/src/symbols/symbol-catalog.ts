@@ -5,7 +5,7 @@ import { SymbolMatcher, type SymbolMatch } from './symbol-matcher.ts';
 import { SymbolSearch, type SymbolDescription } from './symbol-search.ts';
 import { UNSUITABLE_SYMBOL_IDS } from './unsuitable-symbols.ts';
 
-interface SymbolData {
+export interface SymbolData {
   iconSet: IconifyJSON;
   /** The keys are in lowercase and have no variation selector. */
   symbolIdsByHexcode: Record<string, string>;

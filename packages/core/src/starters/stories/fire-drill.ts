@@ -9,7 +9,7 @@ export const FIRE_DRILL_STARTER: StarterDefinition = {
   pages: [
     {
       symbolIds: ['bell', 'fire-engine'],
-      tint: 'butter',
+      tint: 'lilac',
       sentences: [
         ['descriptive', 'Sometimes my school has a fire drill.'],
         ['descriptive', 'A drill is practice for leaving the building safely.'],

@@ -21,7 +21,7 @@ export const HAIRCUT_STARTER: StarterDefinition = {
   pages: [
     {
       symbolIds: ['scissors', 'person-getting-haircut-medium-dark'],
-      tint: 'lilac',
+      tint: 'peach',
       sentences: [
         ['descriptive', 'My hair grows a tiny bit each day.'],
         ['descriptive', 'A haircut makes it shorter or gives it a new shape.'],

@@ -20,7 +20,7 @@ export const INJECTION_STARTER: StarterDefinition = {
   pages: [
     {
       symbolIds: ['adhesive-bandage', 'flexed-biceps-light'],
-      tint: 'mint',
+      tint: 'lilac',
       sentences: [
         ['descriptive', 'A vaccine is medicine that teaches my body to stop some germs.'],
         ['descriptive', 'Many vaccines are given as a shot.'],
