@@ -1,5 +1,5 @@
 import 'expo';
-import { createBrowserServices } from './browser/create-browser-services.ts';
+import { createBrowserServices } from './browser/create-browser-services.tsx';
 import { loadCanvasKit } from './browser/load-canvas-kit.ts';
 import { getApiUrl } from './get-api-url.ts';
 

@@ -1,14 +1,14 @@
 import type { AppLifecycle } from '@social-story/mobile/platform/app-lifecycle.ts';
 
 export class FakeAppLifecycle implements AppLifecycle {
-  private readonly listeners = new Set<(isForeground: boolean) => void>();
+  readonly #listeners = new Set<(isForeground: boolean) => void>();
 
   subscribe(listener: (isForeground: boolean) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
   }
 
   setForeground(isForeground: boolean): void {
-    this.listeners.forEach((listener) => listener(isForeground));
+    this.#listeners.forEach((listener) => listener(isForeground));
   }
 }

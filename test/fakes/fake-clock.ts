@@ -2,17 +2,17 @@ import type { Clock } from '@social-story/mobile/platform/clock.ts';
 
 /** Real time plus an offset, so consecutive edits still get increasing timestamps. */
 export class FakeClock implements Clock {
-  private offsetMs = 0;
+  #offsetMs = 0;
 
   now(): Date {
-    return new Date(Date.now() + this.offsetMs);
+    return new Date(Date.now() + this.#offsetMs);
   }
 
   advance(durationMs: number): void {
-    this.offsetMs += durationMs;
+    this.#offsetMs += durationMs;
   }
 
   setNow(date: Date): void {
-    this.offsetMs = date.getTime() - Date.now();
+    this.#offsetMs = date.getTime() - Date.now();
   }
 }

@@ -10,10 +10,10 @@ export class FakeFileSystem implements FileSystem {
   /** Other apps' files by URI, for `importFile`. */
   readonly foreignFiles = new Map<string, Uint8Array>();
   isDiskFull = false;
-  private readonly fetch: typeof fetch;
+  readonly #fetch: typeof fetch;
 
   constructor(deviceFetch: typeof fetch) {
-    this.fetch = deviceFetch;
+    this.#fetch = deviceFetch;
   }
 
   getUri(path: FilePath): string {
@@ -25,17 +25,17 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async listFileNames(directory: FilePath): Promise<string[]> {
-    return this.listDescendants(directory)
+    return this.#listDescendants(directory)
       .map((path) => path.slice(directory.length + 1))
       .filter((name) => !name.includes('/'));
   }
 
   async readBytes(path: FilePath): Promise<Uint8Array> {
-    return this.getBytes(path).slice();
+    return this.#getBytes(path).slice();
   }
 
   async readRange(path: FilePath, offset: number, length: number): Promise<Uint8Array> {
-    return this.getBytes(path).slice(offset, offset + length);
+    return this.#getBytes(path).slice(offset, offset + length);
   }
 
   async writeBytes(path: FilePath, bytes: Uint8Array): Promise<void> {
@@ -54,18 +54,18 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async copy(from: FilePath, to: FilePath): Promise<void> {
-    await this.writeBytes(to, this.getBytes(from));
+    await this.writeBytes(to, this.#getBytes(from));
   }
 
   /** A rename needs no free space, so it succeeds on a full disk. */
   async move(from: FilePath, to: FilePath): Promise<void> {
-    const bytes = this.getBytes(from);
+    const bytes = this.#getBytes(from);
     this.files.delete(from);
     this.files.set(to, bytes);
   }
 
   async remove(path: FilePath): Promise<void> {
-    for (const removedPath of [path, ...this.listDescendants(path)]) {
+    for (const removedPath of [path, ...this.#listDescendants(path)]) {
       this.files.delete(removedPath);
     }
   }
@@ -79,20 +79,20 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async upload(path: FilePath, url: string, options: { contentType: string; signal: AbortSignal }): Promise<void> {
-    await this.transfer(url, {
+    await this.#transfer(url, {
       method: 'PUT',
       headers: { 'Content-Type': options.contentType },
-      body: this.getBytes(path).slice(),
+      body: this.#getBytes(path).slice(),
       signal: options.signal,
     });
   }
 
   async download(url: string, to: FilePath, { signal }: { signal: AbortSignal }): Promise<void> {
-    await this.writeBytes(to, await this.transfer(url, { signal }));
+    await this.writeBytes(to, await this.#transfer(url, { signal }));
   }
 
-  private async transfer(url: string, init: RequestInit): Promise<Uint8Array> {
-    const response = await this.fetch(url, init);
+  async #transfer(url: string, init: RequestInit): Promise<Uint8Array> {
+    const response = await this.#fetch(url, init);
     const body = new Uint8Array(await response.arrayBuffer());
     if (!response.ok) {
       throw new TransferError(response.status);
@@ -100,7 +100,7 @@ export class FakeFileSystem implements FileSystem {
     return body;
   }
 
-  private getBytes(path: FilePath): Uint8Array {
+  #getBytes(path: FilePath): Uint8Array {
     const bytes = this.files.get(path);
     if (!bytes) {
       throw new Error(`file ${path} does not exist`);
@@ -108,7 +108,7 @@ export class FakeFileSystem implements FileSystem {
     return bytes;
   }
 
-  private listDescendants(directory: FilePath): FilePath[] {
+  #listDescendants(directory: FilePath): FilePath[] {
     return [...this.files.keys()].filter((path) => path.startsWith(`${directory}/`));
   }
 }

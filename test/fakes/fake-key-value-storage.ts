@@ -10,12 +10,12 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   }
 
   async setItem(key: string, value: string): Promise<void> {
-    this.assertWritable(key);
+    this.#assertWritable(key);
     this.items.set(key, value);
   }
 
   async removeItem(key: string): Promise<void> {
-    this.assertWritable(key);
+    this.#assertWritable(key);
     this.items.delete(key);
   }
 
@@ -23,7 +23,7 @@ export class FakeKeyValueStorage implements KeyValueStorage {
     return [...this.items.keys()];
   }
 
-  private assertWritable(key: string): void {
+  #assertWritable(key: string): void {
     if (this.isFailingWrites) {
       throw new Error(`cannot write key ${key}: isFailingWrites is set`);
     }

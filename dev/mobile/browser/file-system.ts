@@ -1,8 +1,13 @@
-import { TransferError, type FilePath, type FileSystem } from '@social-story/mobile/platform/file-system.ts';
+import {
+  TEMPORARY_DIRECTORY,
+  TransferError,
+  type FilePath,
+  type FileSystem,
+} from '@social-story/mobile/platform/file-system.ts';
 import { createStore, del, entries, set } from 'idb-keyval';
 
 export interface BrowserFileSystem extends FileSystem {
-  writeBlob(path: FilePath, blob: Blob): Promise<void>;
+  writeTemporaryFile(fileName: string, blob: Blob): Promise<FilePath>;
 }
 
 async function fetchBlob(url: string, init?: RequestInit): Promise<Blob> {
@@ -45,10 +50,14 @@ export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
     }
   }
 
-  await remove('cache/temporary');
+  await remove(TEMPORARY_DIRECTORY);
 
   return {
-    writeBlob,
+    async writeTemporaryFile(fileName, blob) {
+      const path: FilePath = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}/${fileName}`;
+      await writeBlob(path, blob);
+      return path;
+    },
     remove,
     // An empty data URI fails to decode, as a missing file does on a phone.
     getUri: (path) => files.get(path)?.uri ?? 'data:,',

@@ -4,6 +4,9 @@
  */
 export type FilePath = `documents/${string}` | `cache/${string}`;
 
+/** Emptied at every launch. */
+export const TEMPORARY_DIRECTORY = 'cache/temporary';
+
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
 /** The server responded to an upload or a download with a status outside 200–299. */
@@ -39,7 +42,7 @@ export interface FileSystem {
   move(from: FilePath, to: FilePath): Promise<void>;
   /** Removes a file, or a directory with its contents. Does nothing if `path` is missing. */
   remove(path: FilePath): Promise<void>;
-  /** Copies a `file:` or `content:` URI that another app handed over ("Open with"). */
+  /** Copies a `file:` or `content:` URI that another app handed over ("Open with"). A URI can be imported once. */
   importFile(uri: string, to: FilePath): Promise<void>;
   /** Sends the file as the body of a PUT. Rejects with TransferError on a status outside 200–299. */
   upload(path: FilePath, url: string, options: { contentType: string; signal: AbortSignal }): Promise<void>;

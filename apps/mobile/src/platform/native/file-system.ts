@@ -1,14 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { Directory, File, FileMode } from 'expo-file-system';
-import { TransferError, type FilePath, type FileSystem } from '../file-system.ts';
-import {
-  clearTemporaryDirectory,
-  createParentDirectory,
-  createTemporaryPath,
-  moveUri,
-  removeUri,
-  resolveUri,
-} from './file-uris.ts';
+import { TEMPORARY_DIRECTORY, TransferError, type FilePath, type FileSystem } from '../file-system.ts';
+import { createParentDirectory, createTemporaryPath, moveUri, removeUri, resolveUri } from './file-uris.ts';
 
 /** `downloadFileAsync` reports the HTTP status only in its error message. */
 const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
@@ -32,7 +25,7 @@ async function writeAtomically(path: FilePath, write: (temporaryFile: File) => P
 
 export function createNativeFileSystem(): FileSystem {
   // A failed clean-up must not stop the app from starting.
-  attempt(clearTemporaryDirectory);
+  attempt(() => removeUri(resolveUri(TEMPORARY_DIRECTORY)));
 
   return {
     getUri: resolveUri,
@@ -79,7 +72,11 @@ export function createNativeFileSystem(): FileSystem {
 
     remove: async (path) => removeUri(resolveUri(path)),
 
-    importFile: (uri, to) => writeAtomically(to, (temporaryFile) => new File(uri).copy(temporaryFile)),
+    async importFile(uri, to) {
+      await writeAtomically(to, (temporaryFile) => new File(uri).copy(temporaryFile));
+      // iOS delivers an opened file as a copy in this directory, and never removes it.
+      removeUri(resolveUri('documents/Inbox'));
+    },
 
     async upload(path, url, { contentType, signal }) {
       const { status } = await getFile(path).upload(url, {

@@ -1,8 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FilePath } from '../file-system.ts';
-
-const TEMPORARY_DIRECTORY = 'cache/temporary';
+import { TEMPORARY_DIRECTORY, type FilePath } from '../file-system.ts';
 
 export function resolveUri(path: FilePath): string {
   const [root, ...segments] = path.split('/');
@@ -32,14 +30,8 @@ export function removeUri(uri: string): void {
     directory.delete();
     return;
   }
-  // The File constructor rejects a URI with a trailing slash.
-  const file = new File(uri.replace(/\/$/, ''));
+  const file = new File(uri);
   if (file.exists) {
     file.delete();
   }
-}
-
-/** Removes what an earlier run left behind: partial writes, and recordings, photos and PDFs that nobody kept. */
-export function clearTemporaryDirectory(): void {
-  removeUri(resolveUri(TEMPORARY_DIRECTORY));
 }
