@@ -14,3 +14,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .max(maxLength)
     .refine((text) => text.search(UNSTORABLE_CHARACTERS) === -1, 'text contains NUL or a lone surrogate');
 }
+
+/** The stored form of a typed field. */
+export function normalizeText(text: string): string {
+  return removeUnstorableCharacters(text).trim();
+}

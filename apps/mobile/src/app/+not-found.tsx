@@ -1,0 +1,1 @@
+export { StoryNotFound as default } from '../components/story-not-found.tsx';

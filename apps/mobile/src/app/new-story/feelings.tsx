@@ -1,0 +1,1 @@
+export { FeelingsScreen as default } from '../../features/new-story/feelings-screen.tsx';

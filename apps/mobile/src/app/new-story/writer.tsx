@@ -1,0 +1,1 @@
+export { WriterScreen as default } from '../../features/new-story/writer-screen.tsx';

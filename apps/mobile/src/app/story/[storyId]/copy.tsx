@@ -1,0 +1,1 @@
+export { CopyForReaderScreen as default } from '../../../features/library/copy-for-reader-screen.tsx';

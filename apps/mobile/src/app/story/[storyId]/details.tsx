@@ -1,0 +1,1 @@
+export { StoryDetailsScreen as default } from '../../../features/studio/story-details-screen.tsx';

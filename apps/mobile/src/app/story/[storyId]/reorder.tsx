@@ -1,0 +1,1 @@
+export { ReorderPagesScreen as default } from '../../../features/studio/reorder-pages-screen.tsx';

@@ -1,0 +1,1 @@
+export const ADVICE_NOTICE = 'This app does not diagnose or treat, and does not replace professional advice.';

@@ -1,0 +1,14 @@
+import type { Account } from '@social-story/core/api/account.ts';
+import type { AgeBand } from '@social-story/core/story/answers-schema.ts';
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatAgeBand(ageBand: AgeBand): string {
+  return ageBand.replace('-', '–');
+}
+
+export function formatCredits({ storyCredits, pictureCredits }: Account): string {
+  return `${formatCount(storyCredits, 'story', 'stories')}, ${formatCount(pictureCredits, 'picture')}`;
+}

@@ -1,0 +1,30 @@
+import { useRouter } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useAppContext } from '../../app-context.ts';
+import { Banner } from '../../components/banner.tsx';
+import { formatCount } from '../../components/format-text.ts';
+import { PendingDraftBanner } from '../new-story/pending-draft-banner.tsx';
+
+export const LibraryBanners = observer(function LibraryBanners(): ReactNode {
+  const { stories, session } = useAppContext().stores;
+  const router = useRouter();
+  const unreadableCount = stories.countUnreadableRecords();
+  return (
+    <>
+      {unreadableCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(unreadableCount, 'story', 'stories')} couldn't be opened. Nothing was deleted, and updating the app may help.`}
+        />
+      )}
+      {session.expiredAccount && (
+        <Banner
+          message="You were signed out. Your stories are still here."
+          action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+        />
+      )}
+      <PendingDraftBanner />
+    </>
+  );
+});

@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import Cloud from 'lucide-react-native/icons/cloud';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useAppContext } from '../../app-context.ts';
+import { Banner } from '../../components/banner.tsx';
+import { getErrorMessage } from '../../components/error-message.ts';
+import { useToast } from '../../components/use-toast.ts';
+import type { PendingDraft } from '../../storage/new-story-form.ts';
+import { cancelPendingDraft, completePendingDraft, findPendingDraft } from '../../use-cases/write-cloud-draft.ts';
+import { DRAFT_ERROR_MESSAGES } from './draft-error-messages.ts';
+
+/** Offers the cloud draft whose response was lost, or whose screen or app was closed. */
+export const PendingDraftBanner = observer(function PendingDraftBanner(): ReactNode {
+  const app = useAppContext();
+  const router = useRouter();
+  const showToast = useToast();
+
+  function showError(error: Error): void {
+    showToast({ tone: 'warning', message: getErrorMessage(error, DRAFT_ERROR_MESSAGES) });
+  }
+
+  const completion = useMutation({
+    mutationFn: (pending: PendingDraft) => completePendingDraft(app, pending),
+    onSuccess: (story) => router.push(`/story/${story.id}`),
+    onError: showError,
+  });
+  const pendingDraft = findPendingDraft(app);
+  if (!pendingDraft) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={Cloud}
+      message={`Your cloud draft for “${pendingDraft.form.situation}” hasn't arrived yet.`}
+      action={{ label: 'Get draft', isLoading: completion.isPending, onPress: () => completion.mutate(pendingDraft) }}
+      onDismiss={() => void cancelPendingDraft(app).catch(showError)}
+    />
+  );
+});

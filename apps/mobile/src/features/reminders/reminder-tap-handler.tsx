@@ -1,0 +1,6 @@
+// SLOT
+import type { ReactNode } from 'react';
+
+export function ReminderTapHandler(): ReactNode {
+  return null;
+}

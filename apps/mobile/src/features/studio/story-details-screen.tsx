@@ -1,0 +1,94 @@
+import type { StoryAnswers } from '@social-story/core/story/answers-schema.ts';
+import { setStoryLanguage } from '@social-story/core/story/edit-sentences.ts';
+import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
+import type { Story } from '@social-story/core/story/story-schema.ts';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useAppContext } from '../../app-context.ts';
+import { AgeBandField } from '../../components/age-band-field.tsx';
+import { AutosaveTextField } from '../../components/autosave-text-field.tsx';
+import { Button } from '../../components/button.tsx';
+import { createFieldSchema } from '../../components/field-schema.ts';
+import { ListItem } from '../../components/list-item.tsx';
+import { ListSection } from '../../components/list-section.tsx';
+import { MenuSheet } from '../../components/menu-sheet.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { StoryNotFound } from '../../components/story-not-found.tsx';
+import { useEditableStory } from '../../components/use-editable-story.ts';
+import { useGoBack } from '../../components/use-go-back.ts';
+import { STORY_LANGUAGES } from './story-languages.ts';
+
+const titleSchema = createFieldSchema(STORY_LIMITS.titleLength).min(1, 'A story needs a title.');
+const situationSchema = createFieldSchema(STORY_LIMITS.situationLength);
+const readerNameSchema = createFieldSchema(STORY_LIMITS.readerNameLength);
+
+export const StoryDetailsScreen = observer(function StoryDetailsScreen(): ReactNode {
+  const { stories } = useAppContext().stores;
+  const story = useEditableStory();
+  const goBack = useGoBack();
+  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+  if (!story) {
+    return <StoryNotFound />;
+  }
+  const storyId = story.id;
+
+  function editDetails(edit: (current: Story) => Story): void {
+    stories.editStory(storyId, edit, 'details');
+  }
+
+  function updateAnswers(changes: Partial<StoryAnswers>): void {
+    editDetails((current) => ({ ...current, answers: { ...current.answers, ...changes } }));
+  }
+
+  const languageItems = Object.entries(STORY_LANGUAGES).map(([language, title]) => ({
+    title,
+    isSelected: language === story.language,
+    onPress: () => editDetails((current) => setStoryLanguage(current, language)),
+  }));
+  return (
+    <Screen title="Title and details" gap="xl" footer={<Button label="Done" onPress={goBack} />}>
+      <AutosaveTextField
+        label="Title"
+        initialText={story.title}
+        schema={titleSchema}
+        onSave={(title) => editDetails((current) => ({ ...current, title }))}
+      />
+      <AutosaveTextField
+        label="Situation"
+        initialText={story.situation}
+        schema={situationSchema}
+        onSave={(situation) => editDetails((current) => ({ ...current, situation }))}
+      />
+      {stories.getRole(storyId) === 'owner' && (
+        <>
+          <AutosaveTextField
+            label="Reader's name"
+            note="Optional"
+            autoCapitalize="words"
+            autoCorrect={false}
+            initialText={story.answers.readerName}
+            schema={readerNameSchema}
+            onSave={(readerName) => updateAnswers({ readerName })}
+          />
+          <AgeBandField
+            label="Reader's age"
+            value={story.answers.ageBand}
+            onChange={(ageBand) => updateAnswers({ ageBand })}
+          />
+        </>
+      )}
+      <ListSection>
+        <ListItem
+          title="Language"
+          subtitle="Automatic tags and tips work in English"
+          value={STORY_LANGUAGES[story.language] ?? story.language}
+          hasChevron
+          onPress={() => setIsLanguageSheetOpen(true)}
+        />
+      </ListSection>
+      {isLanguageSheetOpen && (
+        <MenuSheet title="Story language" items={languageItems} onClose={() => setIsLanguageSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+});

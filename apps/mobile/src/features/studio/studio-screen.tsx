@@ -1,0 +1,62 @@
+import { createBlankPage, insertPages } from '@social-story/core/story/edit-pages.ts';
+import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { useAppContext } from '../../app-context.ts';
+import { Button } from '../../components/button.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { StoryNotFound } from '../../components/story-not-found.tsx';
+import { useToast } from '../../components/use-toast.ts';
+import { createStudio } from './create-studio.ts';
+import { PageList } from './page-list.tsx';
+import { StoryBalance } from './story-balance.tsx';
+import { StudioBanners } from './studio-banners.tsx';
+import { StudioFooter } from './studio-footer.tsx';
+import { StudioHeaderActions } from './studio-header-actions.tsx';
+
+/** Keeps the sentence's tag and the start of its tip above the keyboard. */
+const CARET_MARGIN = 120;
+
+export const StudioScreen = observer(function StudioScreen(): ReactNode {
+  const { services, stores } = useAppContext();
+  const { storyId } = useLocalSearchParams<{ storyId: string }>();
+  const showToast = useToast();
+  const studio = useMemo(
+    () => createStudio({ services, stores, showMessage: (message) => showToast({ message }) }, storyId),
+    [services, stores, showToast, storyId],
+  );
+  const { storyEditor, sentenceEditor } = studio;
+  const { story } = storyEditor;
+  const title = story?.title;
+  // New options would re-render the navigator on each keystroke.
+  const headerOptions = useMemo(
+    () => ({ title, headerTitleAlign: 'left' as const, headerRight: () => <StudioHeaderActions studio={studio} /> }),
+    [studio, title],
+  );
+
+  useEffect(() => storyEditor.undoHistory.clear(), [storyEditor]);
+  useFocusEffect(useCallback(() => () => sentenceEditor.setFocus(null), [sentenceEditor]));
+
+  function addLastPage(): void {
+    sentenceEditor.setFocus(null);
+    storyEditor.applyEdit((current) => insertPages(current, current.pages.length, [createBlankPage(services)]));
+  }
+
+  if (!story) {
+    return <StoryNotFound />;
+  }
+  return (
+    <Screen
+      gap="md"
+      caretMargin={CARET_MARGIN}
+      fixedHeader={<StoryBalance story={story} />}
+      footer={<StudioFooter sentenceEditor={sentenceEditor} story={story} />}
+    >
+      <Stack.Screen options={headerOptions} />
+      <StudioBanners studio={studio} story={story} />
+      <PageList studio={studio} story={story} />
+      {!storyEditor.isReadOnly && <Button label="Add a page" icon={Plus} variant="plain" onPress={addLastPage} />}
+    </Screen>
+  );
+});
