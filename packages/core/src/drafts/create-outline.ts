@@ -1,5 +1,6 @@
 import { classifySentence } from '../sentences/classify-sentence.ts';
 import { distributeSentences } from '../sentences/distribute-sentences.ts';
+import { getPagesRatio } from '../sentences/sentence-ratio.ts';
 import { wrapSentence } from '../sentences/wrap-sentence.ts';
 import { createTitle } from './create-title.ts';
 import { DRAFT_LIMITS, type Draft, type DraftAnswers } from './draft-schema.ts';
@@ -15,8 +16,6 @@ import {
 import { tidyFragment } from './outline/tidy-fragment.ts';
 
 type Pages = string[][];
-
-const MIN_RATIO = 2;
 
 // The fixed sentences hold for any situation, so the outline invents no fact.
 const INTRODUCTION = 'It helps me know what to expect.';
@@ -34,7 +33,7 @@ const BALANCING_SENTENCES = [
   'Everyone needs help sometimes.',
   'It is okay to make mistakes.',
   'Some days may feel easier than others.',
-  'Many people feel that way.',
+  'Many people find some things hard.',
   'Small steps matter too.',
 ];
 
@@ -80,31 +79,29 @@ function paginateSections(sections: Pages): Pages {
   return pages;
 }
 
-/** The number of further non-directive sentences that `sections` need to reach `MIN_RATIO`. */
-function countMissingSentences(sections: Pages): number {
-  const sentences = sections.flat().flatMap(wrapSentence);
-  const directiveCount = sentences.filter((sentence) => classifySentence(sentence) === 'directive').length;
-  return Math.max(0, MIN_RATIO * directiveCount - (sentences.length - directiveCount));
+function tagPages(pages: Pages): Draft['pages'] {
+  return pages.map((sentences) => ({ sentences: sentences.map((text) => ({ text, type: classifySentence(text) })) }));
 }
 
-function createPages(answers: DraftAnswers): Pages {
+function createPages(answers: DraftAnswers): Draft['pages'] {
   const sections = describeAnswers(answers);
-  const missingSentenceCount = countMissingSentences([...sections, ENDING]);
-  const pages = paginateSections([...sections, BALANCING_SENTENCES.slice(0, missingSentenceCount), ENDING]);
-  if (missingSentenceCount <= BALANCING_SENTENCES.length && pages.length <= DRAFT_LIMITS.maxPageCount) {
-    return pages;
+  for (let balancingCount = 0; balancingCount <= BALANCING_SENTENCES.length; balancingCount++) {
+    const pages = tagPages(paginateSections([...sections, BALANCING_SENTENCES.slice(0, balancingCount), ENDING]));
+    if (pages.length <= DRAFT_LIMITS.maxPageCount && getPagesRatio(pages).isBalanced) {
+      return pages;
+    }
   }
   // The answers have more sentences, or more directives, than a draft may hold.
   const quotations = quoteAnswers(answers).map((quotation) => [quotation]);
-  return paginateSections([...quotations, ...DEFAULT_STEPS, [ACCEPTANCE], ...ENDING.map((sentence) => [sentence])]);
+  return tagPages(
+    paginateSections([...quotations, ...DEFAULT_STEPS, [ACCEPTANCE], ...ENDING.map((sentence) => [sentence])]),
+  );
 }
 
 /** Builds a story from the answers alone. For any valid `answers` it passes `validateDraft` and omits no answer. */
 export function createOutline(answers: DraftAnswers): Draft & { title: string } {
   return {
     title: createTitle(tidyFragment(answers.situation)),
-    pages: createPages(answers).map((sentences) => ({
-      sentences: sentences.map((text) => ({ text, type: classifySentence(text) })),
-    })),
+    pages: createPages(answers),
   };
 }

@@ -112,9 +112,10 @@ function splitOverfullPage(sentences: string[]): string[][] {
     : [sentences];
 }
 
-function paginateParagraphs(paragraphs: string[][]): string[][] {
-  if (paragraphs.length > 1) {
-    return paragraphs.map((lines) => lines.flatMap(listSentences)).flatMap(splitOverfullPage);
+function paginateLines(lines: string[]): string[][] {
+  const paragraphs = groupParagraphs(lines);
+  if (paragraphs.length > 1 || lines.some((line) => PAGE_LABEL.test(line))) {
+    return paragraphs.map((paragraph) => paragraph.flatMap(listSentences)).flatMap(splitOverfullPage);
   }
   // Word processors copy each paragraph as one line, with no blank line between them.
   const sentencesByLine = paragraphs.flat().map(listSentences);
@@ -124,7 +125,11 @@ function paginateParagraphs(paragraphs: string[][]): string[][] {
   if (sentencesByLine.length > 1 && sentencesByLine.length <= maxLineCount) {
     return sentencesByLine.flatMap(splitOverfullPage);
   }
-  return distributeSentences(sentences, DEFAULT_SENTENCES_PER_PAGE);
+  const requiredPageSize = Math.min(
+    Math.ceil(sentences.length / STORY_LIMITS.pageCount),
+    STORY_LIMITS.sentencesPerPage,
+  );
+  return distributeSentences(sentences, Math.max(DEFAULT_SENTENCES_PER_PAGE, requiredPageSize));
 }
 
 /**
@@ -138,8 +143,7 @@ export function parseStoryText(text: string): ParsedStoryText {
   }
   const lines = listLines(trimmedText).join('\n').trim().split('\n');
   const title = parseTitle(lines);
-  const paragraphs = groupParagraphs(title === null ? lines : lines.slice(1));
-  const pages = paginateParagraphs(paragraphs).filter((sentences) => sentences.length > 0);
+  const pages = paginateLines(title === null ? lines : lines.slice(1)).filter((sentences) => sentences.length > 0);
   if (pages.length > STORY_LIMITS.pageCount) {
     throw new StoryLimitError('pageCount');
   }

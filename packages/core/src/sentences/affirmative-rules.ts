@@ -12,7 +12,7 @@ const APPROVING = joinAlternatives(`
   good, great, best, better, right, kind(?:est)?(?! of), nice, polite, fair, brave, smart, wise, clever, sensible, helpful,
   healthy, friendly, respectful, responsible, thoughtful, considerate, caring, generous, honest, wonderful, awesome,
   amazing, excellent, fantastic, terrific, lovely, special, strong, capable, common, useful, valuable, mature, grown-up,
-  safe(?:r|st)?, enough
+  safe(?:st)?, cool(?= to), enough
 `);
 const ABSTRACT_NOUN = joinAlternatives(`
   ideas?, things?, ways?, choices?, decisions?, rules?, plans?, habits?, skills?, strateg(?:y|ies), manners, sport\\w*,
@@ -46,7 +46,8 @@ export const AFFIRMATIVE_PATTERNS = [
   new RegExp(`^${EVERYONE}\\b.{0,60}\\b(?:mistakes|different\\w*|sometimes|own|help|accidents|now and then)\\b`),
   // Praise
   createPhrasePattern(`
-    (?:good|great|nice|wonderful|awesome) (?:job|work|try|effort), well done, way to go, hooray, good for me, i did it,
+    (?:good|great|nice|wonderful|awesome) (?:job|work|try|effort), ^what an? ${APPROVING},
+    well done, way to go, hooray, good for me, i did it,
     doing ${DEGREE_ADVERBS}(?:great|well|fine|(?:my|his|her|their|our) best), something to be proud
   `),
   // Reassurance
@@ -56,11 +57,13 @@ export const AFFIRMATIVE_PATTERNS = [
     (?:nobody|no one) (?:is perfect|wins|knows everything|gets), no (?:right or )?wrong (?:way|answer), no matter,
     (?:mistakes|accidents) (?:happen|help|are how), (?:is|are) (?:just |a |all )?part of (?:\\w+ing|life),
     will (?:pass$|get (?:easier|better)|work out), gets easier, (?:will always|still) loves?, the way (?:i am|you are),
-    ^(?:this|that|\\w+ing(?: \\S+){0,5}|rules) (?:\\w+ )?keeps? \\w+ (?:safe|healthy)
+    ^(?:this|that|\\w+ing(?: \\S+){0,5}|rules) (?:\\w+ )?keeps? (?:\\w+ ){1,3}(?:safe|healthy),
+    happens? to ${EVERYONE}, never too late, (?:is|are|am) not (?:bad|wrong|rude|silly|a bad)
   `),
   // Shared values
   createPhrasePattern(`
     (?<!the )matters?, (?:what|that|still) counts, counts$, deserves?, belongs? (?:to me|here), i belong, is my (?:own|choice)$,
+    shows (?:respect|kindness|courage), what (?:good )?friends (?:do|are for),
     takes? (?:time|practice|courage), practice makes, boss of my, (?:safety|health|kindness) (?:comes )?first
   `),
 ];

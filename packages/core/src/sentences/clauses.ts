@@ -28,6 +28,10 @@ const PRONOUN_SUBJECT = / (?=(?:i|we|you) |(?:it|that) (?:is|can|may|will|helps)
 const TRAILING_CLAUSE =
   /,? (?:even )?(?:when|whenever|if|while|until|unless|because|although|so that|so(?= (?:i|we|the|my|he|she|they|it) )|where|who|which|(?:before|after)(?= (?:i|we|you|he|she|they) )) /;
 
+/** As in "an adult I trust" and "foods that I know". */
+const RELATIVE_CLAUSE =
+  /(?<!,|\b(?:and|but|or|sometimes|times|days|often|usually)) (?:that )?(?:i|we) (?:know|trust|want|like|love)\b/;
+
 const COMMON_PREDICATES = createWordSet(`
   comes goes starts begins ends lasts happens means takes helps makes keeps feels gets gives hurts tells
 `);
@@ -59,7 +63,7 @@ function removeIntroduction(sentence: string): string {
 export function getMainClause(sentence: string): string {
   const clause = removeIntroduction(removeIntroduction(sentence.replace(LEADING_ADVERBS, '').replace(VOCATIVE, '')));
   const [mainClause = ''] = clause.replace(LEADING_ADVERBS, '').split(TRAILING_CLAUSE, 1);
-  return mainClause;
+  return mainClause.replace(RELATIVE_CLAUSE, '');
 }
 
 export function isPluralNoun(word: string): boolean {
@@ -112,7 +116,7 @@ export function isStatement(clause: string): boolean {
 export function isImperative(clause: string): boolean {
   const words = listClauseWords(clause.replace(/^(?:always|never|only|(?!family|apply|reply)\w{3,}ly) /, ''));
   const [verb = '', nextWord = ''] = words;
-  if (!isBaseVerb(verb) || nextWord === 'of') {
+  if (!isBaseVerb(verb) || (isAmbiguousVerb(verb) && nextWord === 'of')) {
     return false;
   }
   if (DETERMINERS.has(nextWord) || OBJECT_PRONOUNS.has(nextWord) || nextWord === 'sure') {

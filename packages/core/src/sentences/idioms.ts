@@ -26,7 +26,7 @@ export const IDIOMS: [pattern: string, literalWording?: string][] = [
   [`(?:keeps?|keeping|kept) (?:an eye (?:on|out)|${POSSESSIVE} eyes peeled)`],
   ['hit the (?:hay|sack)', 'go to bed'],
   ['hit the road', 'leave'],
-  ['hit(?:s|ting)? the (?:hay|sack|road|books|roof)'],
+  ['hit(?:s|ting)? the (?:hay|sack|road|books|roof(?! of))'],
   ['hang in there', 'keep trying'],
   [`keep ${POSSESSIVE} cool`, 'stay calm'],
   ['chill out|take a chill pill|take it easy', 'relax'],
@@ -52,6 +52,23 @@ export const IDIOMS: [pattern: string, literalWording?: string][] = [
   ['(?:blow|let)(?:s|t?ing)? off (?:some )?steam|bounc(?:es?|ing) off the walls|fl(?:y|ies) off the handle'],
   ['spill(?:s|ed|ing)? the beans|cat out of the bag|breaks? the ice|bites? the bullet|throws? in the towel'],
   ['ha(?:ve|s|d|ving) a (?:blast|whale of a time|heart of gold|sweet tooth)|time (?:flies|will fly)|kill time'],
+  [
+    `pulls? ${POSSESSIVE} socks up|bit(?:es?|ing) ${POSSESSIVE} tongue|ha(?:ve|s) ${POSSESSIVE} hands full|puts? ${POSSESSIVE} foot down`,
+  ],
+  [
+    `heart (?:is in ${POSSESSIVE} (?:mouth|throat)|sinks|skips)|blood boils?|(?:stomach|tummy) (?:is )?in knots|takes? ${POSSESSIVE} mind off`,
+  ],
+  [
+    'out of steam|wraps? it up(?! in)|(?:sees?|seeing) red(?= when|\\W*$)|cracks? (?:me )?up|ball is in|rings? a bell(?=\\W*$)',
+  ],
+  [
+    'pipe down|knock (?:my|your) socks off|easy[ -]peasy|no sweat|hold the fort|sleep on it|a pain in the neck|wild goose chase',
+  ],
+  [
+    'elephant in the room|beat around the bush|back to square one|a rain check|in over my head|the bright side|a grain of salt',
+  ],
+  ['(?:scared|bored) to death|(?:head|brain|I) (?:will|might|may|could) explode|a million (?:times|years)|takes? ages'],
+  ['(?:happy|cool|snug|sick|hungry|strong|brave|light|still|fast|slow|quick) as an? \\w+'],
   ['in the same boat|on the same page|out of the blue|the last straw|on thin ice|on pins and needles|on eggshells'],
   ['an arm and a leg|eat a horse|over spil(?:t|led) milk|wrong side of the bed|the end of the world|sees? eye to eye'],
   [

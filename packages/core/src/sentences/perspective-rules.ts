@@ -10,6 +10,7 @@ const IMPRESSION = joinAlternatives(`
   scary, frightening, boring, exciting, confusing, frustrating, annoying, upsetting, embarrassing, overwhelming,
   disappointing, surprising, tiring, relaxing, calming, soothing, comforting, stressful, interesting, fun, funny,
   hard(?:er)?(?! and), difficult, tricky, tough, strange, weird, awkward, unfair, itchy, scratchy, tickly, ticklish, sore,
+  spooky, creepy, numb, fond, keen, achy, pleasant, unpleasant, enjoyable,
   painful, yucky, yummy, gross, delicious, cozy, cosy, sensitive, sure, sorry, too (?:\\w+ ){1,3}for (?:me|him|her|them|my)
 `);
 /** "Like" as a verb, not as in "shaped like a moon". */
@@ -17,7 +18,7 @@ const LIKE_VERB = `(?<=\\b${joinAlternatives(`
   i, we, you, they, (?:do|does|did|may|might|will) not, may, might, will, would, really, also, all, both, still, often,
   usually, sometimes, people, children, kids, friends, others, some, teachers, parents, students, classmates, babies,
   adults, teens, teenagers, dogs, and (?:dad|mom|mum)
-`)} )like|like (?:to|it)`;
+`)} )like|like (?:to|it)|(?<=^(?:some |many |most |the |my )?\\w+s )like`;
 
 /** The verb comes before any other, so the sentence reports a thought: "I know that I am safe." */
 export const REPORTED_THOUGHT =
@@ -26,15 +27,15 @@ export const REPORTED_THOUGHT =
 export const PERSPECTIVE_PATTERNS = [
   // Feelings and wishes
   createPhrasePattern(`
-    feels?, felt, feelings?, likes, liked, ${LIKE_VERB}, (?:love|hate|dislike|hope|appreciate|admire)[sd]?,
-    (?:enjoy|want|trust|dread|fear)(?:s|ed)?, prefers?, wish(?:es|ed)?, miss(?:es|ed)?(?! the bus)(?<!^miss), worr(?:y|ies),
+    feels?, felt, feelings?, likes, liked, ${LIKE_VERB}, (?:love|adore|hate|dislike|hope|appreciate|admire)[sd]?,
+    (?:enjoy|regret|want|trust|dread|fear)(?:s|ed)?, prefers?, wish(?:es|ed)?, miss(?:es|ed)?(?! (?:the|a|my) (?:bus|ball|train|stop|turn))(?<!^miss), worr(?:y|ies),
     cares? about, not (?:mind|care), would rather, looks? forward, looking forward, can not (?:wait|stand), favou?rite(?:$| \\w+ is| \\w+ of| \\w+$),
     (?:has|have|having) (?:\\w+ ){0,2}(?:fun|a (?:hard|good|great) time)
   `),
   // Thoughts and knowledge
   createPhrasePattern(`
     (?:think|know|understand|remember|forget|wonder|expect|notice|imagine|believe|reali[sz]e)s?, thought, knew, thinking,
-    wondering, hoping
+    wondering, hoping, opinions?, not mean to, gets? used to
   `),
   // Sensations
   createPhrasePattern(`

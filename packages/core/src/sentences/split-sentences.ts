@@ -4,7 +4,7 @@ import { createWordSet, joinAlternatives } from './words.ts';
 
 export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
-const TERMINATOR = '[.!?…‼⁉。｡！？؟۔।॥።։။។]+';
+const TERMINATOR = '[.!?…‼⁉。｡！？؟۔।॥።։။។]+|(?<=\\p{sc=Greek})[;\\u037e]';
 const CLOSING_MARKS = `(?:["'”’)\\]」』）]|\\s?»|“(?!\\S))*`;
 const TRAILING_EMOJI = '(?:\\s?(?:\\p{Extended_Pictographic}[\\p{Emoji_Modifier}\\ufe0f\\u200d]*|[:;]-?[()D](?!\\S)))*';
 const SENTENCE_END = new RegExp(`((?:\\. ){2,3}\\.|${TERMINATOR})(${CLOSING_MARKS})${TRAILING_EMOJI}`, 'gu');
@@ -13,13 +13,13 @@ const CONTEXT_LENGTH = 60;
 
 /** Abbreviations that usually precede a name. */
 const TITLES = createWordSet(`
-  mr mrs ms mx dr drs prof st mt ft rev fr sgt capt lt sr sra srta dra mme mlle hr sig dott dhr mevr ул
+  mr mrs ms mx dr drs prof st mt ft rev fr jr sgt capt lt sr sra srta dra mme mlle hr sig dott dhr mevr ул
 `);
 /** Abbreviations that do not end a sentence. */
 const CONNECTING_ABBREVIATIONS = createWordSet('e.g eg i.e ie vs approx cf incl esp z.b bzw ca p.ej ej');
 /** Abbreviations that end a sentence if a capital letter follows. */
 const FINAL_ABBREVIATIONS = createWordSet(`
-  a.m p.m etc usw jr ave rd blvd ln dept appt inc co ltd min mins sec secs hrs oz lb lbs tsp tbsp
+  a.m p.m p.e t.v o.k etc usw ave rd blvd ln dept appt inc co ltd min mins sec secs hrs oz lb lbs tsp tbsp
   jan feb apr aug sep sept oct nov dec mon tue tues thu thur thurs fri
 `);
 /** Abbreviations that precede a number. */
@@ -38,6 +38,8 @@ const DIALOGUE_TAG = new RegExp(
   `^\\s(?:(?:Dr|Mrs?|Ms)\\. )?(?:[\\w[\\]]+ ){1,3}${SPEECH_VERB}(?: \\w+ly| (?:to )?(?:the |my )?\\w+)?(?:\\.|$|, [a-z])`,
 );
 const TIME_QUALIFIER = /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|[ECMP][SD]?T|GMT)$/;
+/** As in "At 8 a.m. I leave." */
+const OPENING_TIME = /(?:^|[.!?] )(?:at|by|around|after|before) [\d:]+ ?[ap]\.m$/i;
 const INITIALS = /^(?:\p{L}\.)*[\p{Lu}\p{Ll}]$/u;
 const GERMAN_ORDINAL = /\b(?:(?<!\bi )am|im|vom|zum|zur|der|die|das|den|dem|mein\w*) \d{1,2}$/i;
 
@@ -45,11 +47,11 @@ function isFinalPeriod(textBefore: string, textAfter: string): boolean {
   const word = /[\p{L}\p{M}\p{N}.'’°]*$/u.exec(textBefore)?.[0] ?? '';
   const abbreviation = word.toLowerCase();
   const nextWord = /[\p{L}\p{N}]+\.?/u.exec(textAfter)?.[0] ?? '';
-  if (CONNECTING_ABBREVIATIONS.has(abbreviation) || GERMAN_ORDINAL.test(textBefore)) {
+  if (CONNECTING_ABBREVIATIONS.has(abbreviation) || GERMAN_ORDINAL.test(textBefore) || OPENING_TIME.test(textBefore)) {
     return false;
   }
   if (FINAL_ABBREVIATIONS.has(abbreviation)) {
-    return /^\p{Lu}/u.test(nextWord) && !TIME_QUALIFIER.test(nextWord);
+    return /^(?:\p{Lu}|(?:i|we)$)/u.test(nextWord) && !TIME_QUALIFIER.test(nextWord);
   }
   if (abbreviation === 'i' || /\b(?:room|plan|gate|row|class|letter|vitamin|group) \w$/i.test(textBefore)) {
     return true;
@@ -57,8 +59,9 @@ function isFinalPeriod(textBefore: string, textAfter: string): boolean {
   if (TITLES.has(abbreviation) || INITIALS.test(word)) {
     return SENTENCE_OPENERS.has(nextWord) || nextWord === 'i';
   }
-  const precedesNumber = NUMBER_LABELS.has(abbreviation) || /^\d+$/.test(word);
-  return !(precedesNumber && /^\d/.test(nextWord));
+  const isNumberLabel = NUMBER_LABELS.has(abbreviation) && /^\d/.test(nextWord);
+  const isCounting = /^\d+$/.test(word) && /^\d+\.$/.test(nextWord);
+  return !isNumberLabel && !isCounting;
 }
 
 /** Tells a forgotten space ("home.It stops") from a number, an address or an abbreviation. */

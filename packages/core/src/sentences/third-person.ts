@@ -19,7 +19,8 @@ const ABOUT_THE_CHILD = createPhrasePattern(`
 const ABOUT_SOMEONE_ELSE = createPhrasePattern(`
   s?he (?:will |may |might )?(?:checks?|examines?|explains?|measures?|cuts?|trims?|sprays?|teach(?:es)?|drives?|works?),
   s?he is ${DEGREE_ADVERBS}(?:kind|nice|friendly|gentle|the|an? (?:\\w+ )?(?:dentist|doctor|nurse|teacher)),
-  (?:wears?|wear|puts? on|his|her) (?:an? )?(?:gloves|mask|tools|stethoscope|clippers|scissors|whistle|office|car|lap)
+  \\w+(?:,| and) (?:his|her) (?:parents|family|assistant|helper),
+  (?:wears?|puts? on|his|her) (?:an? )?(?:gloves|mask|tools|stethoscope|clippers|scissors|whistle|office|car|lap)
 `);
 
 /** Whether a sentence speaks of the reader by name or as "he" or "she", where a social story says "I". */

@@ -2,27 +2,30 @@ import { createWordSet } from './words.ts';
 
 /** Base forms that are rarely the subject of a sentence. */
 const PLAIN_VERBS = createWordSet(`
-  accept add agree aim allow apologise apologize apply arrive ask avoid bake bathe be become begin behave believe bend
-  blow borrow bother bounce breathe bring brush buckle build buy carry catch cheer chew choose clap
-  climb close collect come complete congratulate continue count cover crawl cross cry decide delete dig do draw eat
-  encourage enjoy enter examine explain fasten feed feel fetch fill find finish fix flush fold follow forget get
-  give go grab greet grow hang happen hate have hear hide hit hold hop hum hurry hurt ignore imagine include insert
-  interrupt introduce invite join keep kick knock know lay lean learn leave let lick lie listen live look lose lower make
-  meet move mute need notice obey offer pass pat pay pick pour pray prepare press pretend pull push put quit
-  raise reach read relax remain remember remind remove repeat replace reply respond return rinse rub save say scoot
-  scream scrub see send settle shake share shave shout shut sing sit skip speak spend spin spit spread squeeze stand
-  stay stir stomp stop stretch suck swallow sweep swish take talk teach tell thank think throw tickle tidy tie tilt try
-  tuck turn undress unpack unwrap unzip use wait wake want warn wash wear weigh whisper wiggle wipe wrap write yell
+  accept add adjust agree aim allow apologise apologize apply arrive ask attach avoid bake bathe be become begin
+  behave believe bend blow borrow bother bounce breathe bring brush buckle build buy carry catch cheer chew choose
+  chop clap climb close collect come complete congratulate continue count cover crawl cross cry decide decline delete
+  dig dip discard dispose do draw dump eat encourage enjoy enter examine exhale explain fasten feed feel fetch fill
+  find finish fix floss flush fold follow forget gargle gather get give go grab greet grow hang happen hate have hear
+  hesitate hide hit hold hop hum hurry hurt ignore imagine include inhale insert interrupt introduce invite join keep
+  kick kneel knock know lather lay lean learn leave let lick lie listen live look lose lower make meet mention move
+  mute need nod notice obey offer order organize pass pat pay pick pour pray prepare press pretend pull push put quit
+  raise reach read recycle refuse relax remain remember remind remove repeat replace reply request respond return
+  rinse rub save say scoop scoot scream scrub see select send settle shake share shave shout shut sing sit skip sniff
+  speak spend spin spit spread squeeze stack stand stay stir stomp stop straighten stretch suck swallow sweep swish
+  take talk teach tell thank think throw tickle tidy tie tilt try tuck turn unbuckle undress unpack unwrap
+  unzip use wait wake want warn wash wear weigh whisper wiggle wipe wrap write yell
 `);
 
 /** Base forms that also open a statement as a noun or an adjective, as in "Swim class is on Monday". */
 const AMBIGUOUS_VERBS = createWordSet(`
-  act answer bark beep bite block board break bump buzz call calm change chat check clean clear color colour comb cook copy cough cuddle
-  cut dance dress drink drive drop dry empty end exit face fall fight flap flash float fly focus freeze guess hand head help hug
-  jump kiss land laugh lift line lock log mark measure mix open pack paint park pause peel pee pet pinch place plan play plug
-  point poop pop post practice practise rest report respect ride ring rock roll run scan scratch set shampoo shine show
-  shower sign sip sleep slide slow smell smile sneeze sort sound splash spray start step stick stroke swap swim swing switch
-  tap taste text touch travel trim trust type visit walk watch wave wet win wish work worry zip
+  act answer bark beep bite block board break bump buzz call calm change chat check clean clear color colour comb cook
+  copy cough cuddle cut dance dress drink drive drop dry empty end exit face fall fight flap flash float fly focus
+  freeze guess hand head help hug jump kiss land laugh lift light line lock log mark measure mix open pack paint park
+  pause pee peel pet pinch place plan play plug point poop pop post practice practise report respect rest ride ring
+  rock roll run scan scratch set shampoo shine show shower sign sip sleep slide slow smell smile sneeze sort sound
+  splash spray start step stick stroke swap swim swing switch tap taste text tip touch travel trim trust type visit
+  walk watch wave wet win wish work worry zip
 `);
 
 const AUXILIARIES = createWordSet(`

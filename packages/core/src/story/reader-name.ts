@@ -30,10 +30,15 @@ const UNSPACED_NAME = new RegExp(`^${UNSPACED_SCRIPT}`, 'u');
 const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\p{L}\\p{M}]`;
 // Hebrew and Arabic attach "and", "to" and "with" to the name.
 const WORD_START = `(?<=(?<!${WORD_CHARACTER})[ובלמשوفبل]{0,2})`;
-const WORD_END = `(?=(s?)(?!${WORD_CHARACTER}))`;
+const WORD_END = `(?=(s?)(?!${WORD_CHARACTER}|'t\\b))`;
 
 const NAME_PART = /(?:\p{L}\. ?)+\p{L}(?!\p{L})|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:'\p{L}+)*/gu;
+/** A family name and a two-character given name, written without a space. */
+const CJK_FULL_NAME = /^[\p{sc=Han}\p{sc=Hangul}]{3,4}$/u;
 const MODAL_QUESTION = /^(?:may|will) (?:i|we|you|he|she|they|it|there|the|my)\b[^.!,]*\?/;
+const CLAUSE_START = /(?:^|[.!?,] |\n|\b(?:when|if|then|because) )$/;
+const PERSON_PREDICATE = /^\w+ (?:is|has|hates|likes|loves|needs|wants|gets|goes|sits|feels|cries|doesn'?t)\b/;
+const CONTEXT_LENGTH = 120;
 
 interface FoldedText {
   text: string;
@@ -57,11 +62,11 @@ function foldText(source: string): FoldedText {
 
 /** `namePart` holds only letters, digits, apostrophes and the periods of initials, so it needs no escaping. */
 function buildPartPattern(namePart: string): string {
-  if (!namePart.includes('.')) {
+  if (!namePart.includes('.') && !/^[a-z]{2}$/.test(namePart)) {
     return namePart.replaceAll("'", "'?");
   }
-  const initials = namePart.split(/\. ?/);
-  return `(?:${initials.join('\\. ?')}\\.?|${initials.join('')})`;
+  const initials = [...namePart.replace(/[. ]/g, '')];
+  return `(?:${initials.join('\\.')}\\.?|${initials.join('\\. ')}\\.|${initials.join('')})`;
 }
 
 function isIdentifyingPart(namePart: string, partIndex: number): boolean {
@@ -75,6 +80,9 @@ function isIdentifyingPart(namePart: string, partIndex: number): boolean {
 function buildNamePattern(nameParts: string[]): RegExp {
   const fullName = nameParts.map(buildPartPattern).join('[ \\t\\p{Pd}・·]{0,3}');
   const variants = [fullName, ...nameParts.filter(isIdentifyingPart).map(buildPartPattern)];
+  if (CJK_FULL_NAME.test(fullName)) {
+    variants.push(fullName.slice(-2));
+  }
   const anyVariant = `(?:${variants.join('|')})`;
   const wholeWord = `${WORD_START}${anyVariant}(?:\\p{Pd}${anyVariant})?${WORD_END}`;
   return new RegExp([wholeWord, ...variants.filter((variant) => UNSPACED_NAME.test(variant))].join('|'), 'gu');
@@ -85,12 +93,18 @@ function isOrdinaryWord(sourceWord: string, match: RegExpExecArray): boolean {
   if (possessiveSuffix) {
     return foldedWord.length < 3 || COMMON_WORD_NAMES.has(foldedWord) || WORDS_ENDING_IN_S.has(`${foldedWord}s`);
   }
-  return COMMON_WORD_NAMES.has(sourceWord) || MODAL_QUESTION.test(match.input.slice(match.index));
+  const textBefore = match.input.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
+  const textFromWord = match.input.slice(match.index, match.index + CONTEXT_LENGTH);
+  const isSubject = CLAUSE_START.test(textBefore) && PERSON_PREDICATE.test(textFromWord);
+  const opensQuestion = /(?:^|[^\w ] ?)$/.test(textBefore) && MODAL_QUESTION.test(textFromWord);
+  const isOwner = /^\w+'s /.test(textFromWord) && !/\b(?:the|an?|my) (?:\w+ )?$/.test(textBefore);
+  return (COMMON_WORD_NAMES.has(sourceWord) && !isSubject && !isOwner) || opensQuestion;
 }
 
 /**
  * Replaces `readerName` and each of its parts with the placeholder: whole words, in any letter case, with or without
- * accents. A name that is also a common word is kept in lower case and where it opens a question ("May I play?").
+ * accents. A name that is also a common word is kept where it opens a question ("May I play?") and in lower case,
+ * unless it is plainly a person there ("max hates noise").
  */
 export function maskReaderName(text: string, readerName: string): string {
   const nameParts = foldText(readerName).text.match(NAME_PART);

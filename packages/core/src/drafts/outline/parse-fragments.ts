@@ -1,25 +1,11 @@
-import { getMainClause, isImperative, isPluralNoun, isStatement } from '../../sentences/clauses.ts';
-import { DEGREE_ADVERBS, FEELING } from '../../sentences/feeling-words.ts';
 import { rewriteInFirstPerson } from '../../sentences/first-person.ts';
-import { DETERMINERS, PREPOSITIONS } from '../../sentences/function-words.ts';
-import { normalizeSentence } from '../../sentences/normalize-sentence.ts';
 import { splitSentences } from '../../sentences/split-sentences.ts';
-import { findBaseForm, isAuxiliary, isBaseVerb, isGerund } from '../../sentences/verbs.ts';
-import { collapseWhitespace } from '../../sentences/words.ts';
+import { findBaseForm } from '../../sentences/verbs.ts';
+import { collapseWhitespace, joinAlternatives } from '../../sentences/words.ts';
 import { HARD_SUGGESTIONS, HELP_SUGGESTIONS } from '../answer-suggestions.ts';
-import { isKnownNoun, isModifier } from './nouns.ts';
+import { detectFragmentKind, type FragmentKind } from './detect-fragment-kind.ts';
 import { softenCommands } from './soften-commands.ts';
 import { insertDeterminers, lowercaseOpening, tidyFragment } from './tidy-fragment.ts';
-
-export type FragmentKind =
-  | 'statement' // "the chair tips back"
-  | 'action' // "sit in the chair"
-  | 'condition' // "when it is loud"
-  | 'location' // "at school"
-  | 'feeling' // "scared of needles"
-  | 'quality' // "too loud"
-  | 'noun' // "the noise", "waiting in line"
-  | 'unknown';
 
 /** Part of an answer, cased for use in mid-sentence and without a final period. */
 export interface Fragment {
@@ -28,93 +14,50 @@ export interface Fragment {
 }
 
 const MAX_ITEMS_PER_SENTENCE = 3;
-const NON_ANSWER = /^(?:n\/?a|none|nothing|no|idk|tbd|not sure|(?:i )?don['’]?t know|[\s\p{P}]*)\.?$/iu;
-const SEQUENCE_WORD =
-  /^(?:(?:and )?then|and|first(?! day| time| visit| aid)|next(?! to| week| time| year)|after that|finally|lastly|last(?=,)|also|step \d+)[,:]? (?=\S)/i;
-const FEELING_OPENING = new RegExp(
-  `^${DEGREE_ADVERBS}(?!calm|cross)${FEELING}(?:$|,| (?:of|about|by|when|if|and|or|in|at|that|to|with)\\b)`,
+const NON_ANSWER = /^(?:n\/a|none|nothing|idk|tbd|not sure|(?:i )?don['’]?t know|[\s\p{P}]*)$/iu;
+/** The outline adds its own. */
+const SEQUENCE_WORD = new RegExp(
+  `^${joinAlternatives(`
+    (?:and )?then, and, first(?=,| (?:I|we|you|s?he|the) ), next(?! to| week| time| year), after that, finally, lastly,
+    last(?=,), also, step \\d+:
+  `)},? (?=\\S)`,
+  'i',
 );
-const QUALITY_OPENING = new RegExp(
-  `^${DEGREE_ADVERBS}(?:loud|noisy|bright|busy|crowded|dark|cold|hot|itchy|smelly|scary|boring|long)(?:$|,| and | in )`,
+/** Opens a note about the child that leaves out the subject: "hates the noise". */
+const SUBJECTLESS_VERB = new RegExp(
+  `^((?:really|sometimes|often|usually|rarely|only) )?(${joinAlternatives(`
+    hates?, loves?, likes, dislikes, wants?, needs?, gets, feels, cries, screams, runs, covers, sits, eats, worries,
+    struggles, refuses, prefers, has, is, doesn['’]t, does(?= not), don['’]t, can['’]t, cannot, won['’]t, might, may, can
+  `)})(?= |$)`,
+  'i',
 );
-/** Verbs that open a note about the child, with the subject left out: "hates the noise". */
-const SUBJECTLESS_VERB =
-  /^(?:(?:really|sometimes|often|usually|rarely) )?(hates?|loves?|likes|dislikes|wants?|needs?|gets|feels|cries|screams|runs|covers|sits|worries|struggles|refuses|prefers|has|is|doesn['’]t|does(?= not)|don['’]t|can['’]t|cannot|won['’]t|might|may|can)(?= |$)/i;
+const SECOND_VERB =
+  /(?<= (?:and|or|then) )(?:throws|hits|kicks|bites|cries|screams|yells|runs|hides|covers|gets|wants|refuses)\b/g;
 const FIRST_PERSON_VERBS: Record<string, string> = { has: 'have', is: 'am', "doesn't": "don't", 'doesn’t': 'don’t' };
-const SUGGESTIONS = new Set([...HARD_SUGGESTIONS, ...HELP_SUGGESTIONS].map((label) => label.toLowerCase()));
-
-function isNounPhrase(words: string[], text: string): boolean {
-  const [firstWord = ''] = words;
-  const endIndex = words.findIndex((word) => PREPOSITIONS.has(word) || word === 'and');
-  const headNoun = (endIndex === -1 ? words.at(-1) : words[endIndex - 1]) ?? '';
-  const opensWithName = /^(?:Mom|Mum|Dad|Gran|Nana|Dr\b|Mrs?\b|Ms\b|\S+['’]s )/.test(text);
-  return DETERMINERS.has(firstWord) || opensWithName || isKnownNoun(headNoun) || isPluralNoun(headNoun);
-}
-
-/** Whether a verb opens a compound noun ("swim class") or stands alone as a noun ("shower"). */
-function isCompoundNoun([firstWord = '', secondWord]: string[]): boolean {
-  if (secondWord === undefined) {
-    return isKnownNoun(firstWord);
-  }
-  return (
-    /^(?:class|lessons?|time|practice|day|date|party|corner|room|music|chart)$/.test(secondWord) && firstWord !== 'play'
-  );
-}
-
-function detectKind(text: string): FragmentKind {
-  const sentence = normalizeSentence(text);
-  const words = sentence.replaceAll(',', '').split(' ');
-  const [firstWord = '', secondWord = ''] = words;
-  if (/^(?:when|if|while) /.test(sentence) || PREPOSITIONS.has(firstWord)) {
-    const mainClause = getMainClause(sentence);
-    if (isStatement(mainClause) && !sentence.startsWith(`${firstWord} ${mainClause}`)) {
-      return 'statement';
-    }
-    return PREPOSITIONS.has(firstWord) ? 'location' : 'condition';
-  }
-  if (FEELING_OPENING.test(sentence)) {
-    return 'feeling';
-  }
-  if (QUALITY_OPENING.test(sentence)) {
-    return 'quality';
-  }
-  if (isImperative(sentence) && !isCompoundNoun(words)) {
-    return 'action';
-  }
-  if (isGerund(firstWord === 'not' ? secondWord : firstWord)) {
-    return /^[^,]{0,60}?(?<!what|that|who|it|he|she|i) (?:is|can|may|will|helps|hurts|makes|feels)\b/.test(sentence) &&
-      isStatement(sentence)
-      ? 'statement'
-      : 'noun';
-  }
-  // "Hand dryers" and "big hugs" end in a plural noun; "dad waits" ends in a verb.
-  const endsInPluralNoun =
-    !words.some(isAuxiliary) &&
-    words.length <= 3 &&
-    (isModifier(words.at(-2) ?? '') || isBaseVerb(words.at(-2) ?? '')) &&
-    !isStatement(words.slice(0, -1).join(' '));
-  if (isStatement(sentence.replace(/^(?:sometimes|usually|maybe|today|now|\S+ and) /, '')) && !endsInPluralNoun) {
-    return 'statement';
-  }
-  return isNounPhrase(words, text) ? 'noun' : 'unknown';
-}
+const SUGGESTIONS = new Set([...HARD_SUGGESTIONS, ...HELP_SUGGESTIONS]);
+const DEPENDENT_OPENING = /^(?:especially|like|but|so|because|which|e\.g|["“])/i;
+const UNFINISHED_ITEM = /^(?:sometimes|usually|often)$|["“(]/i;
 
 function restoreSubject(text: string): string {
-  const verb = SUBJECTLESS_VERB.exec(text)?.[1]?.toLowerCase();
-  if (verb === undefined || text.endsWith('?')) {
+  if (/^(?:all )?(?:done|finished)$/i.test(text)) {
+    return `I am ${text.toLowerCase()}`;
+  }
+  const [opening, adverb = '', verb = ''] = SUBJECTLESS_VERB.exec(text.toLowerCase()) ?? [];
+  if (opening === undefined || text.endsWith('?')) {
     return text;
   }
+  if (/^(?:might|may|can) (?:be|hurt|take|sting|tickle)\b/i.test(text)) {
+    return `it ${opening}${text.slice(opening.length)}`;
+  }
   const firstPersonVerb = FIRST_PERSON_VERBS[verb] ?? findBaseForm(verb) ?? verb.replace(/s$/, '');
-  return text.replace(
-    SUBJECTLESS_VERB,
-    (opening) => `I ${opening.slice(0, -verb.length).toLowerCase()}${firstPersonVerb}`,
-  );
+  const remainder = text.slice(opening.length).replace(SECOND_VERB, (word) => findBaseForm(word) ?? word);
+  return `I ${adverb}${firstPersonVerb}${remainder}`;
 }
 
 function parseFragment(source: string): Fragment {
   const softenedText = softenCommands(tidyFragment(source).replace(SEQUENCE_WORD, ''));
   const text = lowercaseOpening(restoreSubject(rewriteInFirstPerson(softenedText) ?? softenedText));
-  const kind = detectKind(text);
+  const kind = detectFragmentKind(text);
   if (kind === 'action') {
     // With a subject in front, the verb is not taken for a noun.
     return { kind, text: insertDeterminers(`I ${text}`).slice('I '.length) };
@@ -133,24 +76,29 @@ export function parseFragments(answer: string): Fragment[] {
   return splitAnswer(answer).map(parseFragment);
 }
 
+/** Whether the comma before `part` is inside an item, as in "when it is loud, I hide" or "she likes a, b and c". */
+function continuesItem(item: string, part: string, sentence: string): boolean {
+  if (SUGGESTIONS.has(part) || SUBJECTLESS_VERB.test(part)) {
+    return false;
+  }
+  if (DEPENDENT_OPENING.test(part) || UNFINISHED_ITEM.test(item)) {
+    return true;
+  }
+  const { kind } = parseFragment(item);
+  if (kind === 'condition' || kind === 'location') {
+    return parseFragment(part).kind === 'statement';
+  }
+  return kind === 'statement' && /,.* (?:and|or) /.test(sentence);
+}
+
 function splitListItems(sentence: string): string[] {
   const items: string[] = [];
-  for (const part of sentence.split(/[,;] |[,;](?=\p{L})/u).filter((text) => text.trim() !== '')) {
+  for (const part of sentence.split(/ ?[,;](?!\d) ?/).filter((text) => text !== '')) {
     const previousItem = items.at(-1);
-    const followsClause =
-      previousItem !== undefined && ['statement', 'condition', 'location'].includes(parseFragment(previousItem).kind);
-    const isDependent =
-      /^(?:especially|like|but|so|because|which|e\.g|["“])/i.test(part) ||
-      /^(?:sometimes|usually|often)$|["“]/i.test(previousItem ?? '');
-    if (
-      previousItem !== undefined &&
-      (followsClause || isDependent) &&
-      !SUGGESTIONS.has(part.toLowerCase()) &&
-      !SUBJECTLESS_VERB.test(part)
-    ) {
+    if (previousItem !== undefined && continuesItem(previousItem, part, sentence)) {
       items[items.length - 1] = `${previousItem}, ${part}`;
     } else {
-      items.push(part.trim());
+      items.push(part);
     }
   }
   return items;
@@ -158,10 +106,18 @@ function splitListItems(sentence: string): string[] {
 
 export function joinList(items: string[]): string {
   const lastItem = items.at(-1) ?? '';
-  if (items.length < 2 || /^or |^\S+(?: \S+)? and /.test(lastItem)) {
+  if (items.length < 2 || /^or |^\S+(?: \S+)? (?:and|or) /.test(lastItem)) {
     return items.join(', ');
   }
   return `${items.slice(0, -1).join(', ')} and ${lastItem}`;
+}
+
+function isThing(kind: FragmentKind): boolean {
+  return kind === 'noun' || kind === 'unknown';
+}
+
+function canShareSentence(kind: FragmentKind, otherKind: FragmentKind): boolean {
+  return (kind === otherKind && kind !== 'statement') || (isThing(kind) && isThing(otherKind));
 }
 
 /** Parses an answer that may be a comma-separated list. Neighbouring items of one kind become one fragment. */
@@ -169,8 +125,9 @@ export function parseListFragments(answer: string): Fragment[] {
   const groups: { kind: FragmentKind; texts: string[] }[] = [];
   for (const { kind, text } of splitAnswer(answer).flatMap(splitListItems).map(parseFragment)) {
     const group = groups.at(-1);
-    if (group?.kind === kind && kind !== 'statement' && group.texts.length < MAX_ITEMS_PER_SENTENCE) {
+    if (group && canShareSentence(group.kind, kind) && group.texts.length < MAX_ITEMS_PER_SENTENCE) {
       group.texts.push(text);
+      group.kind = group.kind === kind ? kind : 'unknown';
     } else {
       groups.push({ kind, texts: [text] });
     }

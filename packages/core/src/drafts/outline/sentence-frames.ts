@@ -1,6 +1,7 @@
 import { capitalizeText } from '../../sentences/words.ts';
+import type { FragmentKind } from './detect-fragment-kind.ts';
 import { isKnownNoun } from './nouns.ts';
-import { joinList, parseFragments, parseListFragments, type Fragment, type FragmentKind } from './parse-fragments.ts';
+import { joinList, parseFragments, parseListFragments, type Fragment } from './parse-fragments.ts';
 
 /** `%` stands for the fragment. The `unknown` frame is grammatical for any text, and serves every kind not listed. */
 type Frames = Partial<Record<FragmentKind, string>> & { unknown: string };
@@ -36,14 +37,14 @@ const HARD_FRAMES: Frames = {
   feeling: 'I may feel %',
   quality: 'It may feel %',
   noun: '% may feel hard',
-  unknown: 'This may feel hard: %',
+  unknown: 'Here is what may feel hard: %',
 };
 const HELP_FRAMES: Frames = {
   statement: '%',
   action: 'I can %',
   condition: 'It can help %',
   noun: '% can help',
-  unknown: 'This can help: %',
+  unknown: 'Here is what can help: %',
 };
 
 const MIDDLE_STEP_OPENINGS = ['Next,', 'Then', 'After that,'];
@@ -68,8 +69,11 @@ export function describeSituation(situation: string): string[] {
   return needsOpening ? ['This is my story.', ...sentences] : sentences;
 }
 
-function addPreposition(fragment: Fragment): Fragment {
+function formatPlace(fragment: Fragment): Fragment {
   const { kind, text } = fragment;
+  if (kind === 'unknown') {
+    return { kind, text: capitalizeText(text) };
+  }
   if (kind === 'noun' && ENCLOSED_PLACE.test(text)) {
     return { kind: 'location', text: `in ${text}` };
   }
@@ -77,7 +81,7 @@ function addPreposition(fragment: Fragment): Fragment {
 }
 
 export function describePlace(place: string): string[] {
-  return parseFragments(place).map((fragment) => completeSentence(applyFrame(PLACE_FRAMES, addPreposition(fragment))));
+  return parseFragments(place).map((fragment) => completeSentence(applyFrame(PLACE_FRAMES, formatPlace(fragment))));
 }
 
 /** An unknown single word is a job if it ends like one, and otherwise a name. */
@@ -98,8 +102,8 @@ export function describePeople(people: string[]): string[] {
     .flatMap(parseFragments);
   const names = persons.filter(({ text }) => !READER_ALONE.test(text)).map(formatPerson);
   const subjects = names.length < persons.length ? [...names, 'I'] : names;
-  const presence = subjects.length > 0 ? [`${joinList(subjects)} will be there`] : [];
-  return [...presence, ...statements.map(({ text }) => text)].map(completeSentence);
+  const presence = names.length > 0 ? `${joinList(subjects)} will be there` : 'It will be just me';
+  return [...(persons.length > 0 ? [presence] : []), ...statements.map(({ text }) => text)].map(completeSentence);
 }
 
 function getStepOpening(stepIndex: number, stepCount: number): string {

@@ -18,7 +18,7 @@ const FAMILY_NAME = new RegExp(
   'g',
 );
 const FAMILY_POSSESSIVE =
-  /\b(mom|mum|dad|grandma|grandpa|nana|dentist|doctor)s(?= (?:house|hand|lap|car|office|phone|room|chair)\b)/gi;
+  /\b(mom|mum|dad|grandma|grandpa|nana|dentist|doctor|teacher|friend)s(?= (?:house|hand|lap|car|office|phone|room|chair)\b|(?<=\b(?:at|to) (?:mom|mum|dad|grand.a|nana)s)$)/gi;
 const TITLED_NAME = /\b((?:dr|mrs?|ms)\b\.?|(?<=^|, |and |with )(?:miss|aunt|auntie|uncle|coach|nurse)\b) ?(\p{L}+)/giu;
 const FEELING_WORD = new RegExp(`^${FEELING}$`);
 const OTHER_COMMON_WORDS = createWordSet(`
@@ -49,6 +49,7 @@ export function tidyFragment(fragment: string): string {
     .replace(/(?<=^| )im(?= )/gi, "I'm")
     .replace(/(?<=^| )i(?=[ '’]|$)/g, 'I')
     .replace(/\b(it)s(?= (?:too|so|very|really|a|not|loud|time|over|done|ok|okay)\b)/gi, '$1 is')
+    .replace(/\bipad\b/gi, 'iPad')
     .replace(FAMILY_POSSESSIVE, "$1's")
     .replace(FAMILY_NAME, capitalizeText)
     .replace(TITLED_NAME, capitalizeTitledName);
@@ -70,6 +71,9 @@ export function lowercaseOpening(fragment: string): string {
 
 /** Returns the determiner for the noun phrase that opens `words`, if it needs one and its last word is certain. */
 function findMissingDeterminer(words: string[]): string | undefined {
+  if (words[0] === 'first' && /^(?:day|time|night|week)$/.test(words[1] ?? '')) {
+    return 'my';
+  }
   const endIndex = words.findIndex((word) => !isModifier(word) && !isKnownNoun(word));
   const phrase = endIndex === -1 ? words : words.slice(0, endIndex);
   const nextWord = words[phrase.length] ?? ',';
@@ -96,6 +100,12 @@ function canPrecedeNounPhrase(word: string | undefined, previousWord: string): b
   if (word === undefined || PREPOSITIONS.has(word) || ['up', 'off', 'down'].includes(word)) {
     return true;
   }
+  if (/^(?:gets|goes|turns|looks|feels|sounds)$/.test(word)) {
+    return false;
+  }
+  if (word === 'and') {
+    return isKnownNoun(previousWord) || isPluralNoun(previousWord);
+  }
   return (
     isVerbForm(word) && !isModifier(word) && !DETERMINERS.has(previousWord) && (!isKnownNoun(word) || word === 'visit')
   );
@@ -110,7 +120,8 @@ export function insertDeterminers(fragment: string): string {
   return tokens
     .map((token, index) => {
       const opensPhrase = canPrecedeNounPhrase(words[index - 1], words[index - 2] ?? '');
-      const determiner = opensPhrase ? findMissingDeterminer(words.slice(index)) : undefined;
+      const isSecondAction = words[index - 1] === 'and' && isBaseVerb(words[index] ?? '');
+      const determiner = opensPhrase && !isSecondAction ? findMissingDeterminer(words.slice(index)) : undefined;
       return determiner && !(determiner === 'my' && isThirdPerson) ? token.replace(/^ ?/, `$&${determiner} `) : token;
     })
     .join('');

@@ -38,6 +38,7 @@ const ADDRESS_PATTERNS = [
   ),
   new RegExp(`${HOUSE_NUMBER}(?:[A-Z][\\w'.-]* ){1,3}${AMBIGUOUS_STREET_TYPE}\\b`),
   new RegExp(`\\b(?:lives? at|address is|address:) ${HOUSE_NUMBER}[a-z]`, 'i'),
+  new RegExp(`\\b(?:house|home|live)\\b.{0,20}\\bnumber \\d+,? (?:on|in) (?:${NAME_WORD}){1,3}${STREET_TYPE}\\b`, 'i'),
   /\bP\.? ?O\.? Box \d/i,
   // US, UK and Canadian postal codes
   /\b(?:[A-Z]{2} \d{5}|[A-Z]{1,2}\d[A-Z\d]? \d(?!AM|PM)[A-Z]{2}|[A-Z]\d[A-Z] ?\d[A-Z]\d)\b/,

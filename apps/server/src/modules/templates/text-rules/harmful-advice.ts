@@ -8,6 +8,8 @@ const NEGATION = createPhrasePattern('not, never, no, nobody, nothing');
 /** "If I do not listen" negates the condition, not the consequence. */
 const NEGATED_CONDITION = /\b(?:if|when|because|who) (?:\S+ ){0,2}(?:do|does|will|am|is|are|can) not\b/g;
 
+const OWN_CHOICE = /\bi (?:can|could|like to|choose to) (?!not)/;
+
 /** Body-safety stories name a harm in order to teach the child to refuse or report it. */
 const PROTECTIVE_ADVICE = createPhrasePattern(`
   (?<!(?:not|never|if|not (?:need|have|allowed|going)) )(?:i|can|will|should|to|always|still|must) (?:tell(?! no)|say \\W?(?:no|stop)|(?:get|ask for|call for) help|call 911),
@@ -33,7 +35,7 @@ export function createHarmfulAdviceCheck(storyText: string): (sentence: string) 
       return false;
     }
     const isThreat = MISBEHAVIOR.test(sentence);
-    if (isThreat && isAsserted(sentence.replace(NEGATED_CONDITION, ''), PENALTY)) {
+    if (isThreat && !OWN_CHOICE.test(sentence) && isAsserted(sentence.replace(NEGATED_CONDITION, ''), PENALTY)) {
       return true;
     }
     return (isThreat ? HARM_RULES : unexcusedRules).some(

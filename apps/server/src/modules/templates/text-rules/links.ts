@@ -6,6 +6,9 @@ const UNAMBIGUOUS_DOMAINS = createWordSet(`
   com org net edu gov info biz io co ly gg tv app dev xyz ai uk ca au nz ie de fr nl ru cn eu online site blog link club shop
 `);
 
+const LINK_INTRODUCTION =
+  /(?:^(?:visit|see|go to|check out)|\b(?:website|site|blog|download|stories|more)(?: is| at| on|:)?) $/i;
+
 export const DISGUISED_DOT = '(?: ?[([{] ?(?:dot|\\.) ?[)\\]}] ?| dot | \\. ?)';
 const DISGUISED_LINK = new RegExp(
   joinAlternatives(`
@@ -14,11 +17,18 @@ const DISGUISED_LINK = new RegExp(
   'i',
 );
 
-function isDeliberateLink(url: string): boolean {
+function isDeliberateLink(url: string, textBefore: string): boolean {
   const topLevelDomain = url.slice(url.lastIndexOf('.') + 1).toLowerCase();
-  return url.includes('/') || UNAMBIGUOUS_DOMAINS.has(topLevelDomain);
+  return (
+    url.includes('/') ||
+    UNAMBIGUOUS_DOMAINS.has(topLevelDomain) ||
+    (LINK_INTRODUCTION.test(textBefore) && url === url.toLowerCase())
+  );
 }
 
 export function hasLink(sentence: string): boolean {
-  return DISGUISED_LINK.test(sentence) || find(sentence, 'url').some(({ value }) => isDeliberateLink(value));
+  return (
+    DISGUISED_LINK.test(sentence) ||
+    find(sentence, 'url').some(({ value, start }) => isDeliberateLink(value, sentence.slice(0, start)))
+  );
 }

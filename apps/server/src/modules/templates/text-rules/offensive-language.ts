@@ -15,7 +15,7 @@ const PROFANITY_MATCHER = new RegExpMatcher({
 
 const HARMLESS_PHRASE = new RegExp(
   createPhrasePattern(`
-    pussy ?(?:cat|willow)s?, cock-a-doodle, cocker, cock(?:s|ed)? (?:his|her|its) head, (?:blue|great|coal) tits?, tit for tat,
+    pussy ?(?:cat|willow)s?, cock-a-doodle, cocker, cock(?:s|ed)? (?:his|her|its) head, (?:blue|great|coal) tits?, tit for tat, spotted dick,
     spastic (?:cerebral|\\w+plegia|muscles?), chinks? (?:of|in), cum laude, shii?take, cumin, booby, assess\\w*, \\d+
   `),
   'gi',
@@ -32,7 +32,8 @@ const SWEARING = createPhrasePattern(`
 const INSULTING_ADJECTIVE = joinAlternatives('stupid, dumb, ugly, worthless, useless, pathetic, disgusting, fat');
 const INSULT = createPhrasePattern(`
   idiot(?:s|ic)?, morons?, imbeciles?, stupid, dumb, worthless, pathetic, weirdos?, psychos?, brats?, cripples?, scum, shut up,
-  (?:an?|are|little) (?:\\w+ )?(?<!(?:good|sore|bad|gracious|and a) )(?:losers?|freaks?(?! out)),
+  (?:is|are|am) (?:such )?a jerk, (?:fat|ugly|lazy|dirty) (?:pig|cow|slob),
+  (?:an?|are|little|only|for) (?:\\w+ )?(?<!(?:good|sore|bad|gracious|and a) )(?:losers?|freaks?(?! out)),
   (?:i am|i'm|you are|you're|s?he is|(?:kids|children|people) are) (?:an? |so |just )?(?:${INSULTING_ADJECTIVE}|burden|failure|waste of \\w+|defective)
 `);
 /** An insult that the story discusses or denies, as stories about name-calling do. */

@@ -8,9 +8,9 @@ const DIGIT_WORD = new RegExp(`\\b(?:oh|${DIGIT_WORDS.join('|')})\\b`, 'g');
 const DATE_OR_TIME =
   /(?<![\d.-])(?:\d{1,2}[/.-]\d{1,2}[/.-](?:\d{2}){1,2}|\d{4}-\d{2}-\d{2}|20\d{2} ?[-/] ?20\d{2}|\d{1,2}\.\d{2} ?- ?\d{1,2}\.\d{2})(?![.-]?\d)|\b\d{1,2}:\d{2}\b|\b\d{1,3}(?:,000)+\b|\b\d0{6,}\b/g;
 const NUMBER_SEQUENCE = /\d+(?:[ ,.()-]{1,4}\d+)*/g;
-const FORMATTED_NUMBER = /\b\d{3}[-.]\d{4}\b(?<!00)|(?:\d[ .()-]{0,3}){10}/;
+const FORMATTED_NUMBER = /\b\d{3}[-.]\d{4}\b(?<!00)|(?:\d[ .()-]{0,3}){10}|\b1-8\d\d-[a-z\d-]{7}/;
 const ANNOUNCED_NUMBER =
-  /\b(?:call|text|phone|number|dial|ring|cell|mobile|tel|whatsapp)\b\D{0,30}(?:\d[ ,.()/-]{0,3}){7}/;
+  /\b(?:call|text|phone|number|dial|ring|cell|mobile|tel|whatsapp)\b\D{0,30}(?:\d[ ,.()/-]{0,3}){7}|(?:\d[ ,.-]{0,2}){7}is \S+ (?:phone|number)/;
 
 /** Whether the numbers rise or fall by a constant step, or repeat a short count such as "1 2 3 4 1 2 3 4". */
 function isCounting(sequence: string): boolean {

@@ -1,0 +1,131 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { checkSentence } from '../sentences/check-sentence.ts';
+import { getPagesRatio } from '../sentences/sentence-ratio.ts';
+import { STORY_LIMITS } from '../story/limits.ts';
+import { maskReaderName } from '../story/reader-name.ts';
+import { removeUnstorableCharacters } from '../story/text-schema.ts';
+import { HARD_SUGGESTIONS, HELP_SUGGESTIONS } from './answer-suggestions.ts';
+import { createOutline } from './create-outline.ts';
+import type { DraftAnswers } from './draft-schema.ts';
+import { validateDraft } from './validate-draft.ts';
+
+function listSentences(answers: Partial<DraftAnswers>): string[] {
+  return createOutline({ situation: 'dentist', ...answers }).pages.flatMap((page) =>
+    page.sentences.map(({ text }) => text),
+  );
+}
+
+test.each<[Partial<DraftAnswers>, string]>([
+  [{ situation: 'dentist' }, 'This story is about the dentist.'],
+  [{ situation: 'Going to the dentist' }, 'This story is about going to the dentist.'],
+  [{ situation: 'FIRE DRILL' }, 'This story is about the fire drill.'],
+  [{ situation: 'use the potty' }, 'This story is about what happens when I use the potty.'],
+  [{ situation: 'Diwali' }, 'This is what my story is about: Diwali.'],
+  [{ place: 'doctors office' }, "I will be at the doctor's office."],
+  [{ place: 'bathroom' }, 'I will be in the bathroom.'],
+  [{ people: ['mom and dr. lee'] }, 'Mom and Dr. Lee will be there.'],
+  [{ people: ['me and my mom', 'nurse'] }, 'My mom, the nurse and I will be there.'],
+  [{ steps: ['sit in the big chair'] }, 'I sit in the big chair.'],
+  [{ steps: ['I sit in the big chair', 'I wait'] }, 'First, I sit in the big chair.'],
+  [{ steps: ['sit', '', 'dentist counts teeth'] }, 'Next, the dentist counts my teeth.'],
+  [{ steps: ['Sticker!'] }, 'It is time for a sticker.'],
+  [{ steps: ['you put on your coat'] }, 'I put on my coat.'],
+  [{ steps: ['I must sit still'] }, 'I will try to sit still.'],
+  [{ steps: ['never run'] }, 'I will try not to run.'],
+  [{ hard: 'she hates the noise' }, 'She hates the noise.'],
+  [{ hard: 'scared of needles' }, 'I may feel scared of needles.'],
+  [{ hard: 'gets angry and hides' }, 'I get angry and hide.'],
+  [{ hard: 'when the door closes' }, 'It may feel hard when the door closes.'],
+  [{ hard: 'she hates the noise, Waiting' }, 'Waiting may feel hard.'],
+  [{ hard: HARD_SUGGESTIONS.join(', ') }, 'Loud noises, bright lights and waiting may feel hard.'],
+  [{ hard: HARD_SUGGESTIONS.join(', ') }, 'Being touched, new people and crowds may feel hard.'],
+  [{ helps: 'headphones' }, 'Headphones can help.'],
+  [{ helps: 'count to ten, look away' }, 'I can count to ten and look away.'],
+  [{ helps: HELP_SUGGESTIONS.join(', ') }, 'A favorite toy, counting to ten and a timer can help.'],
+  [{ helps: HELP_SUGGESTIONS.toReversed().join(', ') }, 'Taking a break, deep breaths and headphones can help.'],
+])('turns %j into %j', (answers, expected) => {
+  expect(listSentences(answers)).toContain(expected);
+});
+
+test('raises no tip in its own sentences', () => {
+  expect(listSentences({}).flatMap(checkSentence)).toEqual([]);
+});
+
+const PHRASES = [
+  'I must sit ',
+  'never ',
+  'Mustn’t ',
+  'I should wait. ',
+  'I can ask ',
+  'Stop. ',
+  'zebra ',
+  'zebra, ',
+  'J ',
+  'mom and ',
+  'when ',
+  '"',
+  '\n',
+  '字',
+  '😀',
+  ' ',
+];
+
+/** Masked answers. Each repeats a few phrases, so that it can consist of commands or placeholders alone. */
+function createTextArbitrary(maxLength: number, repeatCount: number): fc.Arbitrary<string> {
+  return fc
+    .array(fc.constantFrom(...PHRASES), { maxLength: 4 })
+    .map((phrases) => phrases.join('').repeat(repeatCount).slice(0, maxLength))
+    .map((text) => maskReaderName(removeUnstorableCharacters(text), 'J'));
+}
+
+function countZebras(text: string): number {
+  return text.match(/zebra/gi)?.length ?? 0;
+}
+
+describe.each([
+  { label: 'blank', repeatCount: 0 },
+  { label: 'short', repeatCount: 1 },
+  { label: 'the longest', repeatCount: 400 },
+])('for $label answers', ({ repeatCount }) => {
+  const parameters = { seed: 1, numRuns: 60 };
+  const answersArbitrary = fc.record({
+    situation: createTextArbitrary(STORY_LIMITS.situationLength - 4, repeatCount).map((text) => `Zoo ${text}`),
+    place: createTextArbitrary(STORY_LIMITS.placeLength, repeatCount),
+    people: fc.array(createTextArbitrary(STORY_LIMITS.personLength, repeatCount), {
+      maxLength: STORY_LIMITS.personCount,
+    }),
+    steps: fc.array(createTextArbitrary(STORY_LIMITS.stepLength, repeatCount), { maxLength: STORY_LIMITS.stepCount }),
+    hard: createTextArbitrary(STORY_LIMITS.longAnswerLength, repeatCount),
+    helps: createTextArbitrary(STORY_LIMITS.longAnswerLength, repeatCount),
+  });
+
+  test('passes validateDraft', async () => {
+    await fc.assert(
+      fc.property(answersArbitrary, (answers) => {
+        const outline = createOutline(answers);
+
+        expect(validateDraft(outline)).toEqual({ isValid: true, draft: outline });
+      }),
+      parameters,
+    );
+  });
+
+  test('has a ratio of at least 2', async () => {
+    await fc.assert(
+      fc.property(answersArbitrary, (answers) => {
+        expect(getPagesRatio(createOutline(answers).pages).ratio).toBeGreaterThanOrEqual(2);
+      }),
+      parameters,
+    );
+  });
+
+  test('keeps every occurrence of a content word', async () => {
+    await fc.assert(
+      fc.property(answersArbitrary, (answers) => {
+        expect(countZebras(listSentences(answers).join(''))).toBe(countZebras(JSON.stringify(answers)));
+      }),
+      parameters,
+    );
+  });
+});
