@@ -20,7 +20,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
-function listPlugins(appDirectory: string): ExpoConfig['plugins'] {
+function listPlugins(appDirectory: string): NonNullable<ExpoConfig['plugins']> {
   return [
     'expo-router',
     'expo-iap',
@@ -69,13 +69,14 @@ export function createAppConfig(appDirectory: string, applicationId: string = AP
     scheme: 'socialstory',
     platforms: ['ios', 'android'],
     orientation: 'default',
-    userInterfaceStyle: 'automatic',
     primaryColor: ACCENT_COLOR,
     icon: `${appDirectory}/assets/icon.png`,
     ios: {
       bundleIdentifier: applicationId,
       buildNumber: '1',
       supportsTablet: true,
+      // Android follows the system's light or dark setting by default.
+      userInterfaceStyle: 'automatic',
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // Without this, a device backup holds the media but not the stories.
@@ -116,4 +117,4 @@ export function createAppConfig(appDirectory: string, applicationId: string = AP
   };
 }
 
-export default createAppConfig('.');
+export default { ...createAppConfig('.'), plugins: [...listPlugins('.'), './plugins/without-dev-client.ts'] };
