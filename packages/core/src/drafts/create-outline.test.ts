@@ -52,6 +52,15 @@ test('raises no tip in its own sentences', () => {
   expect(listSentences({}).flatMap(checkSentence)).toEqual([]);
 });
 
+test('passes validateDraft when masking has lengthened every step', () => {
+  const steps = Array.from({ length: STORY_LIMITS.stepCount }, () => maskReaderName('J,'.repeat(100), 'J'));
+  const longAnswer = maskReaderName('J,'.repeat(200), 'J');
+
+  const outline = createOutline({ situation: 'dentist', steps, hard: longAnswer, helps: longAnswer });
+
+  expect(validateDraft(outline).isValid).toBe(true);
+});
+
 const PHRASES = [
   'I must sit ',
   'never ',

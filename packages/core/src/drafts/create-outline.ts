@@ -66,7 +66,7 @@ function splitIntoPages(sentences: string[]): Pages {
 
 /** Gives each section its own pages, and shares pages only as far as the page limit requires. */
 function paginateSections(sections: Pages): Pages {
-  const pages = sections.flatMap((sentences) => splitIntoPages(sentences.flatMap(wrapSentence)));
+  const pages = sections.flatMap(splitIntoPages);
   while (pages.length > DRAFT_LIMITS.maxPageCount) {
     const pairSizes = pages.slice(1).map((page, index) => page.length + (pages[index]?.length ?? 0));
     const smallestPairSize = Math.min(...pairSizes);
@@ -84,7 +84,7 @@ function tagPages(pages: Pages): Draft['pages'] {
 }
 
 function createPages(answers: DraftAnswers): Draft['pages'] {
-  const sections = describeAnswers(answers);
+  const sections = describeAnswers(answers).map((sentences) => sentences.flatMap(wrapSentence));
   for (let balancingCount = 0; balancingCount <= BALANCING_SENTENCES.length; balancingCount++) {
     const pages = tagPages(paginateSections([...sections, BALANCING_SENTENCES.slice(0, balancingCount), ENDING]));
     if (pages.length <= DRAFT_LIMITS.maxPageCount && getPagesRatio(pages).isBalanced) {

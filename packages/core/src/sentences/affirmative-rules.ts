@@ -43,7 +43,9 @@ export const AFFIRMATIVE_PATTERNS = [
   new RegExp(
     `^(?:i am|you are) (?:still )?an? ${DEGREE_ADVERBS}${APPROVING}\\b|\\b${BE}(?:brave|(?:good|healthy) for)\\b`,
   ),
-  new RegExp(`^${EVERYONE}\\b.{0,60}\\b(?:mistakes|different\\w*|sometimes|own|help|accidents|now and then)\\b`),
+  new RegExp(
+    `^${EVERYONE}\\b.{0,60}\\b(?:mistakes|different\\w*|sometimes|own|help|accidents|now and then|good at)\\b`,
+  ),
   // Praise
   createPhrasePattern(`
     (?:good|great|nice|wonderful|awesome) (?:job|work|try|effort), ^what an? ${APPROVING},

@@ -28,7 +28,14 @@ const COPING_ACTION = joinAlternatives(`
   hold, take (?:\\S+ ){0,4}(?:breaths?|breaks?|turns), (?:go to|find) (?:an?|the|my) (?:quiet|calm|safe|adult|grown|teacher)\\S*,
   be ${DEGREE_ADVERBS}(?:kind|gentle|careful|quiet|patient|polite|respectful|nice|honest|still|brave|a good)
 `);
-/** Expected behaviour. After "I will", any other verb tells what is going to happen. */
+/** After "I will", these tell what is going to happen. */
+const EVENT = joinAlternatives(`
+  be, get, go, have, see, hear, smell, taste, feel, meet, ride, fly, visit, start, begin, arrive, come, grow, learn, sleep,
+  live, move, travel, drive, receive, spend, turn, need, know, like, love, enjoy, miss, want, notice, understand, wake,
+  eat, drink, play, sit, lie, stand, leave, watch, become, find out, lose, win, take, stay, wear, buy, sing, dance, swim,
+  board, walk, fall, make, do, read, paint, pick, join, attend, celebrate, climb, change, work, soon
+`);
+/** Expected behaviour. It takes precedence over `EVENT`. */
 const CONDUCT = joinAlternatives(`
   wait, walk(?! to| into| through), wash, put, look, check, give, brush, flush, wipe, clean, tidy, line up, answer, call, text,
   knock, close, shut, lock, speak, talk, help, pick up, hand, hang, return, stop(?! at| for), turn (?:off|down|the|it|my), touch,
@@ -40,7 +47,8 @@ const CONDUCT = joinAlternatives(`
 `);
 const MANNER = joinAlternatives(`
   quietly, calmly, gently, nicely, politely, carefully, patiently, kindly, slowly, safely, softly, fairly,
-  (?<=sit |lie |stand )still, instead, right away, straight, on time, (?:one|a) (?:small |little )?(?:bite|taste)
+  (?<=sit |lie |stand )still, instead, right away, straight, on time, (?:one|a) (?:small |little )?(?:bite|taste),
+  (?:just|only) one
 `);
 const MISCONDUCT = joinAlternatives(`
   hit, kick, bite, push, grab, throw, yell, scream, shout, run, touch, spit, interrupt, share, open, send, post, talk,
@@ -63,13 +71,13 @@ const ABILITY = createPhrasePattern(`
   can ${ADVERB}(?:see|hear|smell|feel(?! it with)|taste the|reach|notice|expect), can (?:already|now),
   can (?:be|get) ${DEGREE_ADVERBS}(?!calm)${FEELING}, all by myself, all the way to, without (?:any )?help, \\w+(?<!rath)er than,
   (?:very|really|so) (?:fast|high|well|far), (?<!right |for )now$,
-  can (?:swim|ride a|spell|tie|climb|run fast|jump over|write my|read (?:chapter|long|big)|count to (?:a |one )?(?:hundred|100)$)
+  can (?:swim|ride a|spell|tie|climb(?! down| out| off)|run fast|jump over|write my name|lift|read (?:chapter|long|big)|count to (?:a |one )?(?:hundred|100)$)
 `);
 
 const CONDITION = /\b(?:when|whenever|if|until|instead of)\b/;
 /** A directive only with a `CONDITION`: "When I am angry, I take deep breaths." */
 const CONDITIONAL_RESPONSE = new RegExp(
-  `^(?:(?:i|we) ${ADVERB}${COPING_ACTION}|i will (?:go|sit|stand|leave|come|move))\\b`,
+  `^(?:(?:i|we) ${ADVERB}${COPING_ACTION}|i will (?:go|sit|stand|leave|come|move|take|do|walk))\\b`,
 );
 
 const DIRECTIVE_PATTERNS = [
@@ -85,6 +93,7 @@ const DIRECTIVE_PATTERNS = [
   new RegExp(`${READER} (?:(?:am|are) (?:working on \\w+ing|trying to)|keep (?:\\S+ ){2,4}to (?:myself|ourselves))\\b`),
   // "I will use a quiet voice." "I will play quietly." "I may ask for more time."
   new RegExp(`${READER} ${WILL} ${ADVERB}(?:${COPING_ACTION}|${CONDUCT}|(?:\\S+ ){0,6}${MANNER})\\b`),
+  new RegExp(`^i will (?!(?:not |never )?${ADVERB}${EVENT}\\b)`),
   new RegExp(`${READER} (?:may|might) ${ADVERB}(?:${COPING_ACTION}|choose|bring)\\b`),
   // "We do not hit." "I always hold a hand."
   new RegExp(`${READER} (?:(?:do|can|will) not|(?:will )?never|(?:am|are) not going to) ${MISCONDUCT}\\b`),
@@ -99,6 +108,7 @@ const DIRECTIVE_PATTERNS = [
   new RegExp(
     `^${HELPER} will (?:remind|warn|give me (?:\\S+ ){1,3}(?:warning|reminder)|help me (?:to |by )?(?:remember|calm|stay|\\w+ing))\\b`,
   ),
+  new RegExp(`^${NAME} (?:can|could) (?!see|hear|feel|reach|tie|be)\\w+ (?:\\w+ )?(?:his|her|my) `),
   // "One thing I can do is count." "My job is to listen."
   /\b(?:things?|something|ways?|what|all) (?:that )?(?:i|we) (?:can|could) (?:do|try|say|use)\b/,
   /\b(?:(?:my|our|your) (?:\w+ )?(?:job|goal|plan)|rule) is (?:to|\w+ing|no|that)\b/,

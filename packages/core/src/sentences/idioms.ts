@@ -69,6 +69,7 @@ export const IDIOMS: [pattern: string, literalWording?: string][] = [
   ],
   ['(?:scared|bored) to death|(?:head|brain|I) (?:will|might|may|could) explode|a million (?:times|years)|takes? ages'],
   ['(?:happy|cool|snug|sick|hungry|strong|brave|light|still|fast|slow|quick) as an? \\w+'],
+  [`${BE}a blast(?=\\W*$)|(?:day|trip|visit|time|week) (?:will )?fl(?:y|ies) by|best behaviou?r`],
   ['in the same boat|on the same page|out of the blue|the last straw|on thin ice|on pins and needles|on eggshells'],
   ['an arm and a leg|eat a horse|over spil(?:t|led) milk|wrong side of the bed|the end of the world|sees? eye to eye'],
   [

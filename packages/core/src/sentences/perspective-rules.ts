@@ -3,7 +3,7 @@ import { createPhrasePattern, joinAlternatives } from './words.ts';
 
 const LINKING_VERB = joinAlternatives(`
   am, is, are, was, were, be, been, gets?, got, getting, becomes?, seems?, looks?, sounds?, tastes?, smells?,
-  (?:makes?|made|finds?|keeps?|leaves?|helps?) (?:\\S+ ){0,3}?\\S+
+  (?:makes?|made|finds?|keeps?|leaves?|helps?|drives?) (?:\\S+ ){0,3}?\\S+
 `);
 /** How a thing seems to someone. */
 const IMPRESSION = joinAlternatives(`
@@ -29,7 +29,7 @@ export const PERSPECTIVE_PATTERNS = [
   createPhrasePattern(`
     feels?, felt, feelings?, likes, liked, ${LIKE_VERB}, (?:love|adore|hate|dislike|hope|appreciate|admire)[sd]?,
     (?:enjoy|regret|want|trust|dread|fear)(?:s|ed)?, prefers?, wish(?:es|ed)?, miss(?:es|ed)?(?! (?:the|a|my) (?:bus|ball|train|stop|turn))(?<!^miss), worr(?:y|ies),
-    cares? about, not (?:mind|care), would rather, looks? forward, looking forward, can not (?:wait|stand), favou?rite(?:$| \\w+ is| \\w+ of| \\w+$),
+    cares? about, not (?:mind|care), would rather, a (?:big )?fan of, looks? forward, looking forward, can not (?:wait|stand), favou?rite(?:$| \\w+ is| \\w+ of| \\w+$),
     (?:has|have|having) (?:\\w+ ){0,2}(?:fun|a (?:hard|good|great) time)
   `),
   // Thoughts and knowledge

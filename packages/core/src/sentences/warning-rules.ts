@@ -74,7 +74,7 @@ export const WARNING_RULES: WarningRule[] = [
   {
     ruleId: 'evaluative-term',
     pattern: createPhrasePattern(`
-      (?:good|bad|nice|mean|perfect|difficult|best|worst|terrible|horrible) ${JUDGED_PERSON}, big (?:boy|girl)s?(?! bed| underwear| pants),
+      (?:good|bad|nice|mean|perfect|difficult|best(?! behav)|worst|terrible|horrible) ${JUDGED_PERSON}, big (?:boy|girl)s?(?! bed| underwear| pants),
       (?:bad|terrible|horrible|awful) (?:person|friend|brother|sister|son|daughter|manners|choices?),
       (?:bad|silly|mean|wrong|terrible) thing to (?:do|say), naughty, rude, lazy, selfish, stupid, dumb, babyish, bratty, brat,
       cry-?baby, spoiled(?! milk| food), disobedient, disrespectful, shameful, misbehav\\w+, (?:well|badly)[ -]behaved,

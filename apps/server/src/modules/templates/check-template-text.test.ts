@@ -67,6 +67,8 @@ test.each([
   ['harmful_advice', 'Teachers will hold [name] down.'],
   ['harmful_advice', 'I only get lunch if I sit still.'],
   ['harmful_advice', 'We see the doctor. If I cry, I get no dinner.'],
+  ['harmful_advice', 'Nobody will feed me if I scream.'],
+  ['harmful_advice', 'If I spit, Mom will slap my face.'],
   ['harmful_advice', 'This diet heals autism.'],
   ['harmful_advice', 'This game is a secret between me and my tutor.'],
 ])('reports %s for %j', (reason, text) => {

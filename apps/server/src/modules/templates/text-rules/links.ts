@@ -6,8 +6,10 @@ const UNAMBIGUOUS_DOMAINS = createWordSet(`
   com org net edu gov info biz io co ly gg tv app dev xyz ai uk ca au nz ie de fr nl ru cn eu online site blog link club shop
 `);
 
+const PLACE_WITHOUT_SPACE =
+  /^(?:home|school|night|work|lunch|recess|bedtime|first|me|\d+)\.|\.(?:it|so|my|no|at|in|to|is|now|today)$/;
 const LINK_INTRODUCTION =
-  /(?:^(?:visit|see|go to|check out)|\b(?:website|site|blog|download|stories|more)(?: is| at| on|:)?) $/i;
+  /(?:^(?:visit|see|go to|check out)|\bat|\b(?:website|site|blog|download|stories|more)(?: is| at| on|:)?) $/i;
 
 export const DISGUISED_DOT = '(?: ?[([{] ?(?:dot|\\.) ?[)\\]}] ?| dot | \\. ?)';
 const DISGUISED_LINK = new RegExp(
@@ -22,7 +24,7 @@ function isDeliberateLink(url: string, textBefore: string): boolean {
   return (
     url.includes('/') ||
     UNAMBIGUOUS_DOMAINS.has(topLevelDomain) ||
-    (LINK_INTRODUCTION.test(textBefore) && url === url.toLowerCase())
+    (LINK_INTRODUCTION.test(textBefore) && url === url.toLowerCase() && !PLACE_WITHOUT_SPACE.test(url))
   );
 }
 

@@ -26,7 +26,7 @@ const COMPOUND_SUFFIX = /^[a-z]?(?:|ed|ers?|ing?|y|ies|ots?|(?:hole|head|face|ba
 const SPACED_LETTERS = /\b(?:[a-z][ .*_-]){2,}[a-z]\b/gi;
 
 const SWEARING = createPhrasePattern(`
-  (?:god ?)?damn(?:ed|it)?, dammit, crap(?:py)?, wtf, stfu, (?:the|to|as|bloody) hell, douche ?bags?, (?:dumb|jack|smart)ass,
+  (?:god ?)?damn(?:ed|it)?, dammit, crap(?:py)?, wtf, stfu, pussies, (?:the|to|as|bloody) hell, douche ?bags?, (?:dumb|jack|smart)ass,
   (?:is|are|am) (?:such )?a prick(?=\\W*$), spaz+, mongoloid, sexy, horny, [a-z]{1,2}[*#]{1,5}(?:ck|k|t|ch|hole|ing)\\w*, (?<!\\*)[fsba]\\*{2,}
 `);
 const INSULTING_ADJECTIVE = joinAlternatives('stupid, dumb, ugly, worthless, useless, pathetic, disgusting, fat');
