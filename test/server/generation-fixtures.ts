@@ -2,6 +2,7 @@ import type { PictureRequest } from '@social-story/core/api/generation.ts';
 import type { Draft, DraftRequest } from '@social-story/core/drafts/draft-schema.ts';
 import { FakePictureMaker } from '@social-story/dev-server/fake-picture-maker.ts';
 import type { DraftWriter, PictureMaker } from '@social-story/server/modules/generation/providers.ts';
+import type { MockResponse } from './start-mock-server.ts';
 import { waitUntil } from './wait-until.ts';
 
 export const dentistDraftRequest: DraftRequest = {
@@ -13,6 +14,11 @@ export const parkPictureRequest: PictureRequest = { prompt: 'A quiet park with a
 
 export function createTestDraft(text = 'I visit the dentist.', pageCount = 6): Draft {
   return { pages: Array.from({ length: pageCount }, () => ({ sentences: [{ text, type: 'descriptive' }] })) };
+}
+
+/** A response of an OpenAI-compatible chat completions endpoint. */
+export function createCompletion(content: string | null, finishReason = 'stop'): MockResponse {
+  return { body: { choices: [{ message: { role: 'assistant', content }, finish_reason: finishReason }] } };
 }
 
 /** Responds only after `releaseCalls`, even if its signal is aborted. */

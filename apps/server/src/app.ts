@@ -13,7 +13,10 @@ import { openJobQueue } from './jobs/job-queue.ts';
 import { addAccountRoutes } from './modules/accounts/routes.ts';
 import { requireSession } from './modules/auth/require-session.ts';
 import { addSessionRoutes, addSignInRoutes } from './modules/auth/routes.ts';
+import { addInvitePageRoute, addInviteRoutes, addMemberRoutes } from './modules/editions/routes.ts';
 import { addGenerationRoutes, addPictureDownloadRoute } from './modules/generation/routes.ts';
+import { addMediaTransferRoutes, addMediaUrlRoutes } from './modules/media/routes.ts';
+import { addStoryRoutes } from './modules/stories/routes.ts';
 import { addSystemRoutes } from './modules/system/routes.ts';
 import { RateLimiter } from './security/rate-limiter.ts';
 
@@ -24,9 +27,23 @@ declare module 'fastify' {
 }
 
 /** Open to anyone, or authorized by a code or a signature. */
-const PUBLIC_ROUTES = [addSystemRoutes, addSignInRoutes, addPictureDownloadRoute];
+const PUBLIC_ROUTES = [
+  addSystemRoutes,
+  addSignInRoutes,
+  addPictureDownloadRoute,
+  addMediaTransferRoutes,
+  addInvitePageRoute,
+];
 
-const SESSION_ROUTES = [addSessionRoutes, addAccountRoutes, addGenerationRoutes];
+const SESSION_ROUTES = [
+  addSessionRoutes,
+  addAccountRoutes,
+  addGenerationRoutes,
+  addStoryRoutes,
+  addMediaUrlRoutes,
+  addInviteRoutes,
+  addMemberRoutes,
+];
 
 async function registerPlugins(app: FastifyInstance): Promise<void> {
   await app.register(helmet);

@@ -1,3 +1,4 @@
+import { idSchema } from '@social-story/core/api/id-schema.ts';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -17,3 +18,5 @@ export type RouteScope = FastifyInstance<
 >;
 
 export const NO_CONTENT_RESPONSE = { 204: z.undefined().describe('No content') };
+
+export const idParamsSchema = z.object({ id: idSchema });

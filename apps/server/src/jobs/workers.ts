@@ -1,14 +1,20 @@
 import type { AppContext } from '../context.ts';
 import { deleteExpiredCredentials } from '../modules/auth/queries.ts';
+import { deleteExpiredInvites } from '../modules/editions/queries.ts';
 import { deleteExpiredGenerations } from '../modules/generation/queries.ts';
+import { removeUnusedMedia } from '../modules/media/remove-unused-media.ts';
 import { MEDIA_REMOVAL_QUEUE, type MediaRemovalJob } from './job-queue.ts';
 
 async function deleteExpiredRows({ db, clock }: AppContext): Promise<void> {
   await deleteExpiredGenerations(db, clock.now());
   await deleteExpiredCredentials(db, clock.now());
+  await deleteExpiredInvites(db, clock.now());
 }
 
-export const SCHEDULED_JOBS = [{ name: 'delete-expired-rows', cron: '*/5 * * * *', runJob: deleteExpiredRows }];
+export const SCHEDULED_JOBS = [
+  { name: 'delete-expired-rows', cron: '*/5 * * * *', runJob: deleteExpiredRows },
+  { name: 'remove-unused-media', cron: '0 3 * * *', runJob: removeUnusedMedia },
+];
 
 export async function startMediaRemovalWorker({ jobQueue, mediaStorage }: AppContext): Promise<void> {
   await jobQueue.work<MediaRemovalJob>(MEDIA_REMOVAL_QUEUE, async (jobs) => {

@@ -1,4 +1,5 @@
 import type { Story } from '@social-story/core/story/story-schema.ts';
+import { and, gt, isNull, type SQL } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts.ts';
 
@@ -69,6 +70,10 @@ export const invites = pgTable(
   (table) => [index().on(table.storyId)],
 );
 export type InviteRow = typeof invites.$inferSelect;
+
+export function isPendingInvite(now: Date): SQL | undefined {
+  return and(isNull(invites.acceptedById), gt(invites.expiresAt, now));
+}
 
 /** `storyId` is not a foreign key: a device uploads the media of a new story before it pushes the story. */
 export const mediaFiles = pgTable(
