@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createPage, createStory, type EditContext } from '@social-story/core/story/create-story.ts';
+import type { SentenceLocation } from '@social-story/core/story/edit-sentences.ts';
 import type { Page } from '@social-story/core/story/page-schema.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
 
@@ -24,4 +25,16 @@ export function createTestStory(overrides: Partial<Story> = {}): Story {
     { title: 'Going to the dentist', situation: 'A dental checkup', pages, ...overrides },
     testEditContext,
   );
+}
+
+export function listPageTexts(story: Story | undefined): string[][] | undefined {
+  return story?.pages.map((page) => page.sentences.map(({ text }) => text));
+}
+
+export function getSentenceLocation(page: Page, sentenceIndex: number): SentenceLocation {
+  const sentence = page.sentences[sentenceIndex];
+  if (!sentence) {
+    throw new Error(`sentenceIndex ${sentenceIndex} is out of range (sentenceCount ${page.sentences.length})`);
+  }
+  return { pageId: page.id, sentenceId: sentence.id };
 }

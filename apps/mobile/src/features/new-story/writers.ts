@@ -26,7 +26,7 @@ export const WRITERS: Record<Writer, { title: string; description: string; icon:
 
 const DEVICE_WRITER_REASONS = {
   available: null,
-  unsupported: 'Not available. This device has no built-in language model that the app can use.',
+  unsupported: 'Not available. This device has no suitable built-in language model.',
   'not-ready': 'Not available. It needs Apple Intelligence to be turned on and ready.',
 };
 

@@ -51,6 +51,7 @@ export const ReorderPagesScreen = observer(function ReorderPagesScreen(): ReactN
           renderItem={({ item: page, index: pageIndex }) => (
             <Card
               accessible
+              role="group"
               tabIndex={0}
               accessibilityActions={ACCESSIBILITY_ACTIONS}
               onAccessibilityAction={({ nativeEvent }) =>

@@ -1,0 +1,59 @@
+import { createUniqueEmail, readSignInCode } from '@social-story/test/app/mail-inbox.ts';
+import { renderApp } from '@social-story/test/app/render-app.tsx';
+import { fillField, pressButton } from '@social-story/test/app/user-actions.ts';
+import { act, screen } from '@testing-library/react-native';
+
+/** Returns the code that the server sent. */
+async function requestCode(): Promise<string> {
+  const email = createUniqueEmail();
+  await renderApp({ url: '/sign-in' });
+  await fillField('Email', ` ${email.toUpperCase()} `);
+  await pressButton('Send me a code');
+  await screen.findByText('Check your email');
+  return act(() => readSignInCode(email));
+}
+
+test('a successful sign-in shows the quota', async () => {
+  await fillField('Sign-in code', await requestCode());
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByLabelText('3 cloud stories')).toBeOnTheScreen();
+  expect(screen.getByLabelText('10 generated pictures')).toBeOnTheScreen();
+});
+
+test('a code pasted with other text is reduced to its digits', async () => {
+  await requestCode();
+
+  await fillField('Sign-in code', 'Code: 123 456');
+
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('123456');
+});
+
+test('a wrong code shows an error', async () => {
+  const code = await requestCode();
+  await fillField('Sign-in code', code === '000000' ? '111111' : '000000');
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText(/^That code isn't right/)).toBeOnTheScreen();
+});
+
+test('an invalid address shows an error beside the field', async () => {
+  await renderApp({ url: '/sign-in' });
+  await fillField('Email', 'jo@example');
+
+  await pressButton('Send me a code');
+
+  expect(await screen.findByText('Enter an email address like jo@example.com.')).toBeOnTheScreen();
+});
+
+test('requesting a code offline says so', async () => {
+  const { services } = await renderApp({ url: '/sign-in' });
+  await act(() => services.network.setOnline(false));
+  await fillField('Email', 'jo@example.com');
+
+  await pressButton('Send me a code');
+
+  expect(await screen.findByText(/^You're offline/)).toBeOnTheScreen();
+});
