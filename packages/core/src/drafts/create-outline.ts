@@ -14,6 +14,7 @@ import {
   describeSteps,
 } from './outline/sentence-frames.ts';
 import { tidyFragment } from './outline/tidy-fragment.ts';
+import { validateDraft } from './validate-draft.ts';
 
 type Pages = string[][];
 
@@ -87,7 +88,7 @@ function createPages(answers: DraftAnswers): Draft['pages'] {
   const sections = describeAnswers(answers).map((sentences) => sentences.flatMap(wrapSentence));
   for (let balancingCount = 0; balancingCount <= BALANCING_SENTENCES.length; balancingCount++) {
     const pages = tagPages(paginateSections([...sections, BALANCING_SENTENCES.slice(0, balancingCount), ENDING]));
-    if (pages.length <= DRAFT_LIMITS.maxPageCount && getPagesRatio(pages).isBalanced) {
+    if (validateDraft({ pages }).isValid && getPagesRatio(pages).isBalanced) {
       return pages;
     }
   }

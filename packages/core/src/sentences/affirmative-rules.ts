@@ -9,10 +9,10 @@ const REASSURING = joinAlternatives(`
 `);
 /** A value when said of an action or of the reader: "Sharing is kind", but not "The nurse is kind". */
 const APPROVING = joinAlternatives(`
-  good, great, best, better, right, kind(?:est)?(?! of), nice, polite, fair, brave, smart, wise, clever, sensible, helpful,
-  healthy, friendly, respectful, responsible, thoughtful, considerate, caring, generous, honest, wonderful, awesome,
-  amazing, excellent, fantastic, terrific, lovely, special, strong, capable, common, useful, valuable, mature, grown-up,
-  safe(?:st)?, cool(?= to), enough
+  good, great, best, better, right, kind(?:est)?(?! of), nice, polite, fair, brave, smart, wise, clever, sensible,
+  helpful, healthy, friendly, respectful, responsible, thoughtful, considerate, caring, generous, honest, wonderful,
+  awesome, amazing, excellent, fantastic, terrific, lovely, special, strong, capable, common, useful, valuable, mature,
+  grown-up, safe(?:st)?, cool(?= to), enough
 `);
 const ABSTRACT_NOUN = joinAlternatives(`
   ideas?, things?, ways?, choices?, decisions?, rules?, plans?, habits?, skills?, strateg(?:y|ies), manners, sport\\w*,
@@ -21,7 +21,8 @@ const ABSTRACT_NOUN = joinAlternatives(`
 const GENERAL_SUBJECT =
   '(?:^|, |\\b(?:and|but) )(?:it|this|that|i|we|you|every\\w*(?: \\w+)?|(?!morning|evening)\\w{2,}ing(?: \\S+){0,8})';
 const EVERYONE = joinAlternatives(`
-  every ?(?:one|body), (?:every|each) (?:person|child|kid|family|brain), we all, all (?:people|children|kids|bodies|families)
+  every ?(?:one|body), (?:every|each) (?:person|child|kid|family|brain), we all,
+  all (?:people|children|kids|bodies|families)
 `);
 
 /** Reassurance in the form of a directive: "I can do this." "I do not have to hug anyone." */
@@ -59,13 +60,13 @@ export const AFFIRMATIVE_PATTERNS = [
     (?:nobody|no one) (?:is perfect|wins|knows everything|gets), no (?:right or )?wrong (?:way|answer), no matter,
     (?:mistakes|accidents) (?:happen|help|are how), (?:is|are) (?:just |a |all )?part of (?:\\w+ing|life),
     will (?:pass$|get (?:easier|better)|work out), gets easier, (?:will always|still) loves?, the way (?:i am|you are),
-    ^(?:this|that|\\w+ing(?: \\S+){0,5}|rules) (?:\\w+ )?keeps? (?:\\w+ ){1,3}(?:safe|healthy),
-    happens? to ${EVERYONE}, never too late, (?:is|are|am) not (?:bad|wrong|rude|silly|a bad)
+    ^(?:this|that|\\w+ing(?: \\S+){0,5}|rules) (?:\\w+ )?keeps? (?:\\w+ ){1,3}(?:safe|healthy), happens? to ${EVERYONE},
+    never too late, (?:is|are|am) not (?:bad|wrong|rude|silly|a bad)
   `),
   // Shared values
   createPhrasePattern(`
-    (?<!the )matters?, (?:what|that|still) counts, counts$, deserves?, belongs? (?:to me|here), i belong, is my (?:own|choice)$,
-    shows (?:respect|kindness|courage), what (?:good )?friends (?:do|are for),
+    (?<!the )matters?, (?:what|that|still) counts, counts$, deserves?, belongs? (?:to me|here), i belong,
+    is my (?:own|choice)$, shows (?:respect|kindness|courage), what (?:good )?friends (?:do|are for),
     takes? (?:time|practice|courage), practice makes, boss of my, (?:safety|health|kindness) (?:comes )?first
   `),
 ];

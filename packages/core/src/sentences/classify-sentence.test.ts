@@ -28,6 +28,7 @@ test.each([
   ['We will buy tickets at the window.', 'descriptive'],
   ['The machine looks like a donut.', 'descriptive'],
   ['There may be people I know.', 'descriptive'],
+  ['Music can help.', 'descriptive'],
   ['', 'descriptive'],
   ['Line up by the door.', 'directive'],
   ['Maya, put your shoes on.', 'directive'],

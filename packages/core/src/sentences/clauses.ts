@@ -20,8 +20,8 @@ const LEADING_ADVERBS = new RegExp(`^(?:${LEADING_ADVERB},? ){1,3}`);
 const VOCATIVE = /^\S+, (?=please |do not |(?:i|we|you) |\w+ (?:your|the|to|down|up) )/;
 const INTRODUCTION = new RegExp(
   `^(?:sometimes,? )?${joinAlternatives(`
-    when, whenever, if, while, before, after, once, until, as, because, since, even, although, instead of, during, at, in,
-    on, for, with, to, next time, (?:every|each) (?:day|time|morning|night)
+    when, whenever, if, while, before, after, once, until, as, because, since, even, although, instead of, during, at,
+    in, on, for, with, to, next time, (?:every|each) (?:day|time|morning|night)
   `)} `,
 );
 const PRONOUN_SUBJECT = / (?=(?:i|we|you) |(?:it|that) (?:is|can|may|will|helps) )/;

@@ -24,26 +24,29 @@ const EFFORT = joinAlternatives(`
 /** Ways to deal with a situation. Said of anyone, they suggest a response. */
 const COPING_ACTION = joinAlternatives(`
   ask, tell, say, use, keep, stay(?! at| overnight| home| in an? | for), raise, breathe, squeeze, hug, cover, count,
-  choose to, listen, follow, share, whisper, apologi[sz]e, ignore, calm, let, (?:walk|move|step) (?:away|back), stop and,
-  hold, take (?:\\S+ ){0,4}(?:breaths?|breaks?|turns), (?:go to|find) (?:an?|the|my) (?:quiet|calm|safe|adult|grown|teacher)\\S*,
+  choose to, listen, follow, share, whisper, apologi[sz]e, ignore, calm, let, (?:walk|move|step) (?:away|back),
+  stop and, hold, take (?:\\S+ ){0,4}(?:breaths?|breaks?|turns),
+  (?:go to|find) (?:an?|the|my) (?:quiet|calm|safe|adult|grown|teacher)\\S*,
   be ${DEGREE_ADVERBS}(?:kind|gentle|careful|quiet|patient|polite|respectful|nice|honest|still|brave|a good)
 `);
 /** After "I will", these tell what is going to happen. */
 const EVENT = joinAlternatives(`
-  be, get, go, have, see, hear, smell, taste, feel, meet, ride, fly, visit, start, begin, arrive, come, grow, learn, sleep,
-  live, move, travel, drive, receive, spend, turn, need, know, like, love, enjoy, miss, want, notice, understand, wake,
-  eat, drink, play, sit, lie, stand, leave, watch, become, find out, lose, win, take, stay, wear, buy, sing, dance, swim,
-  board, walk, fall, make, do, read, paint, pick, join, attend, celebrate, climb, change, work, soon
+  be, get, go, have, see, hear, smell, taste, feel, meet, ride, fly, visit, start, begin, arrive, come, grow, learn,
+  sleep, live, move, travel, drive, receive, spend, turn, need, know, like, love, enjoy, miss, want, notice, understand,
+  wake, eat, drink, play, sit, lie, stand, leave, watch, become, find out, lose, win, take, stay, wear, buy, sing,
+  dance, swim, board, walk, fall, make, do, read, paint, pick, join, attend, celebrate, climb, change, work, soon
 `);
 /** Expected behaviour. It takes precedence over `EVENT`. */
 const CONDUCT = joinAlternatives(`
-  wait, walk(?! to| into| through), wash, put, look, check, give, brush, flush, wipe, clean, tidy, line up, answer, call, text,
-  knock, close, shut, lock, speak, talk, help, pick up, hand, hang, return, stop(?! at| for), turn (?:off|down|the|it|my), touch,
-  finish, thank, greet, wave, buckle, fasten, show, point, pack, rinse, spit, scrub, dry, chew, slow, avoid, treat, respect,
-  think, pay attention, choose, bring, carry, shower, change my, throw (?:away|my|the|it), press, lower, offer, congratulate,
-  (?:open|rest|take|do|make|push|pull|tilt|move) (?:in |up |down |off )?(?:my|wide|what), get (?:dressed|ready|help), only,
-  (?:sit|stand) (?:down|up|behind|back|in (?:line|my)|on my), come (?:when|inside|to the table), (?:go|come) back to my,
-  wear (?:my|an?) (?:headphones|helmet|seat ?belt|mask|life), leave (?:\\S+ ){1,3}(?:alone|on|in|at)
+  wait, walk(?! to| into| through), wash, put, look, check, give, brush, flush, wipe, clean, tidy, line up, answer,
+  call, text, knock, close, shut, lock, speak, talk, help, pick up, hand, hang, return, stop(?! at| for),
+  turn (?:off|down|the|it|my), touch, finish, thank, greet, wave, buckle, fasten, show, point, pack, rinse, spit, scrub,
+  dry, chew, slow, avoid, treat, respect, think, pay attention, choose, bring, carry, shower, change my,
+  throw (?:away|my|the|it), press, lower, offer, congratulate,
+  (?:open|rest|take|do|make|push|pull|tilt|move) (?:in |up |down |off )?(?:my|wide|what), get (?:dressed|ready|help),
+  only, (?:sit|stand) (?:down|up|behind|back|in (?:line|my)|on my), come (?:when|inside|to the table),
+  (?:go|come) back to my, wear (?:my|an?) (?:headphones|helmet|seat ?belt|mask|life),
+  leave (?:\\S+ ){1,3}(?:alone|on|in|at)
 `);
 const MANNER = joinAlternatives(`
   quietly, calmly, gently, nicely, politely, carefully, patiently, kindly, slowly, safely, softly, fairly,
@@ -69,8 +72,8 @@ const READER_CAN = new RegExp(`${READER} (?:can|could) (?!not\\b)`);
 /** "I can" for a perception or a skill, not for a choice. */
 const ABILITY = createPhrasePattern(`
   can ${ADVERB}(?:see|hear|smell|feel(?! it with)|taste the|reach|notice|expect), can (?:already|now),
-  can (?:be|get) ${DEGREE_ADVERBS}(?!calm)${FEELING}, all by myself, all the way to, without (?:any )?help, \\w+(?<!rath)er than,
-  (?:very|really|so) (?:fast|high|well|far), (?<!right |for )now$,
+  can (?:be|get) ${DEGREE_ADVERBS}(?!calm)${FEELING}, all by myself, all the way to, without (?:any )?help,
+  \\w+(?<!rath)er than, (?:very|really|so) (?:fast|high|well|far), (?<!right |for )now$,
   can (?:swim|ride a|spell|tie|climb(?! down| out| off)|run fast|jump over|write my name|lift|read (?:chapter|long|big)|count to (?:a |one )?(?:hundred|100)$)
 `);
 
@@ -100,7 +103,7 @@ const DIRECTIVE_PATTERNS = [
   new RegExp(`${READER} (?:always|will not|will never) (?:${COPING_ACTION}|${CONDUCT})\\b`),
   // "Dad can remind me." "Ava can choose a video." "Priya will ask for help."
   new RegExp(
-    `^(?:${HELPER}|${NAME}|(?:mrs?|ms|miss) \\S+) (?:can|could) ${ADVERB}(?!help (?!me|by)|look \\w+$|carry|dry|show up|only)(?:${COPING_ACTION}|${CONDUCT}|remind|pick|wear|sit|go|set|play|watch|read|rest|draw|stand)\\b`,
+    `^(?:${HELPER}|${NAME}|(?:mrs?|ms|miss) \\S+) (?:can|could) ${ADVERB}(?!help(?! me| by)|look \\w+$|carry|dry|show up|only)(?:${COPING_ACTION}|${CONDUCT}|remind|pick|wear|sit|go|set|play|watch|read|rest|draw|stand)\\b`,
   ),
   new RegExp(
     `^(?!${FAMILY_MEMBER} |s?he )${NAME} ${WILL} ${ADVERB}(?:${COPING_ACTION}|wait|not ${MISCONDUCT})\\b(?!.*\\b(?:me|my|us)\\b)`,

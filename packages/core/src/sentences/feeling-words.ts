@@ -5,9 +5,10 @@ export const FEELING = joinAlternatives(`
   afraid, amazed, angry, annoyed, anxious, ashamed, bored, calm(?:er)?, cheerful, comfortable, confident, confused,
   cranky, cross, curious, delighted, disappointed, dizzy, eager, embarrassed, excited, exhausted, frightened,
   frustrated, furious, glad, grateful, grumpy, guilty, happy, happier, happiest, homesick, hopeful, hungry, impatient,
-  interested, irritated, jealous, left out, lonely, mad, miserable, moody, nervous, overwhelmed, pleased, proud, puzzled,
-  queasy, relaxed, relieved, restless, sad, scared, self-conscious, shocked, shy, sleepy, startled, stressed, surprised,
-  tense, terrified, thankful, thirsty, thrilled, tired, uncomfortable, uneasy, unhappy, unsure, upset, worried
+  interested, irritated, jealous, left out, lonely, mad, miserable, moody, nervous, overwhelmed, pleased, proud,
+  puzzled, queasy, relaxed, relieved, restless, sad, scared, self-conscious, shocked, shy, sleepy, startled, stressed,
+  surprised, tense, terrified, thankful, thirsty, thrilled, tired, uncomfortable, uneasy, unhappy, unsure, upset,
+  worried
 `);
 
 /** A regular expression source: adverbs between a verb and its adjective, each followed by a space. */

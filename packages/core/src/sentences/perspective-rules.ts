@@ -9,9 +9,9 @@ const LINKING_VERB = joinAlternatives(`
 const IMPRESSION = joinAlternatives(`
   scary, frightening, boring, exciting, confusing, frustrating, annoying, upsetting, embarrassing, overwhelming,
   disappointing, surprising, tiring, relaxing, calming, soothing, comforting, stressful, interesting, fun, funny,
-  hard(?:er)?(?! and), difficult, tricky, tough, strange, weird, awkward, unfair, itchy, scratchy, tickly, ticklish, sore,
-  spooky, creepy, numb, fond, keen, achy, pleasant, unpleasant, enjoyable,
-  painful, yucky, yummy, gross, delicious, cozy, cosy, sensitive, sure, sorry, too (?:\\w+ ){1,3}for (?:me|him|her|them|my)
+  hard(?:er)?(?! and), difficult, tricky, tough, strange, weird, awkward, unfair, itchy, scratchy, tickly, ticklish,
+  sore, spooky, creepy, numb, fond, keen, achy, pleasant, unpleasant, enjoyable, painful, yucky, yummy, gross,
+  delicious, cozy, cosy, sensitive, sure, sorry, too (?:\\w+ ){1,3}for (?:me|him|her|them|my)
 `);
 /** "Like" as a verb, not as in "shaped like a moon". */
 const LIKE_VERB = `(?<=\\b${joinAlternatives(`
@@ -28,14 +28,15 @@ export const PERSPECTIVE_PATTERNS = [
   // Feelings and wishes
   createPhrasePattern(`
     feels?, felt, feelings?, likes, liked, ${LIKE_VERB}, (?:love|adore|hate|dislike|hope|appreciate|admire)[sd]?,
-    (?:enjoy|regret|want|trust|dread|fear)(?:s|ed)?, prefers?, wish(?:es|ed)?, miss(?:es|ed)?(?! (?:the|a|my) (?:bus|ball|train|stop|turn))(?<!^miss), worr(?:y|ies),
-    cares? about, not (?:mind|care), would rather, a (?:big )?fan of, looks? forward, looking forward, can not (?:wait|stand), favou?rite(?:$| \\w+ is| \\w+ of| \\w+$),
-    (?:has|have|having) (?:\\w+ ){0,2}(?:fun|a (?:hard|good|great) time)
+    (?:enjoy|regret|want|trust|dread|fear)(?:s|ed)?, prefers?, wish(?:es|ed)?,
+    miss(?:es|ed)?(?! (?:the|a|my) (?:bus|ball|train|stop|turn))(?<!^miss), worr(?:y|ies), cares? about,
+    not (?:mind|care), would rather, a (?:big )?fan of, looks? forward, looking forward, can not (?:wait|stand),
+    favou?rite(?:$| \\w+ is| \\w+ of| \\w+$), (?:has|have|having) (?:\\w+ ){0,2}(?:fun|a (?:hard|good|great) time)
   `),
   // Thoughts and knowledge
   createPhrasePattern(`
-    (?:think|know|understand|remember|forget|wonder|expect|notice|imagine|believe|reali[sz]e)s?, thought, knew, thinking,
-    wondering, hoping, opinions?, not mean to, gets? used to
+    (?:think|know|understand|remember|forget|wonder|expect|notice|imagine|believe|reali[sz]e)s?, thought, knew,
+    thinking, wondering, hoping, opinions?, not mean to, gets? used to
   `),
   // Sensations
   createPhrasePattern(`

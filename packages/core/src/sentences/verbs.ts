@@ -19,13 +19,13 @@ const PLAIN_VERBS = createWordSet(`
 
 /** Base forms that also open a statement as a noun or an adjective, as in "Swim class is on Monday". */
 const AMBIGUOUS_VERBS = createWordSet(`
-  act answer bark beep bite block board break bump buzz call calm change chat check clean clear color colour comb cook
-  copy cough cuddle cut dance dress drink drive drop dry empty end exit face fall fight flap flash float fly focus
-  freeze guess hand head help hug jump kiss land laugh lift light line lock log mark measure mix open pack paint park
-  pause pee peel pet pinch place plan play plug point poop pop post practice practise report respect rest ride ring
-  rock roll run scan scratch set shampoo shine show shower sign sip sleep slide slow smell smile sneeze sort sound
-  splash spray start step stick stroke swap swim swing switch tap taste text tip touch travel trim trust type visit
-  walk watch wave wet win wish work worry zip
+  act answer bark beep bite block board boom break bump buzz call calm change chat check clean clear click color
+  colour comb cook copy cough cuddle cut dance dress drink drive drop dry empty end exit face fall fight flap flash
+  float fly focus freeze guess hand head help hug jump kiss land laugh lift light line lock log mark measure mix open
+  pack paint park pause pee peel pet pinch place plan play plug point poop pop post practice practise report respect
+  rest ride ring rock roll rumble run scan scratch set shampoo shine show shower sign sip sleep slide slow smell smile
+  sneeze sort sound splash spray start step stick sting stroke swap swim swing switch tap taste text tip touch travel
+  trim trust type visit walk watch wave wet win wish work worry zip
 `);
 
 const AUXILIARIES = createWordSet(`

@@ -36,13 +36,14 @@ const BEFORE_ACTION = `(?= (?!(?:not|never|always|have|feel|know|seem|like|also|
 
 /** Reassurance and safety rules must not be weakened: "Mom usually comes back" would frighten a child. */
 const BEFORE_ROUTINE = `(?= \\w)(?!.{0,60}\\b${joinAlternatives(`
-  ever, lov, care, back, return, pick, there, here, with me, leave, forget, alone, safe, ok, allowed, fault, belong, hurt,
-  hit, bite, touch, tell, belt, buckle, helmet, hand, road, street, both ways, stranger, secret, private, medic
+  ever, lov, care, back, return, pick, there, here, with me, leave, forget, alone, safe, ok, allowed, fault, belong,
+  hurt, hit, bite, touch, tell, belt, buckle, helmet, hand, road, street, both ways, stranger, secret, private, medic
 `)})`;
 
 const PREDICTED_FEELING = joinAlternatives(`
-  (?:be|feel|get) ${DEGREE_ADVERBS}(?:\\w+ and )?${FEELING}, feel ${DEGREE_ADVERBS}(?:better|good|great|fine|brave|safe|bad),
-  (?:love|like|enjoy|hate)(?! me\\b), have (?:\\w+ ){0,3}fun, have an? (?:\\w+ )?(?:good|great|wonderful|lovely|nice) (?:time|day),
+  (?:be|feel|get) ${DEGREE_ADVERBS}(?:\\w+ and )?${FEELING},
+  feel ${DEGREE_ADVERBS}(?:better|good|great|fine|brave|safe|bad), (?:love|like|enjoy|hate)(?! me\\b),
+  have (?:\\w+ ){0,3}fun, have an? (?:\\w+ )?(?:good|great|wonderful|lovely|nice) (?:time|day),
   be ${DEGREE_ADVERBS}(?:(?:lots|a lot) of )?(?:fun|exciting|scary|painful|painless|boring),
   make (?:me|you|us|him|her) (?:feel )?${DEGREE_ADVERBS}${FEELING}
 `);
@@ -52,8 +53,8 @@ export const WARNING_RULES: WarningRule[] = [
   {
     ruleId: 'second-person',
     pattern: createPhrasePattern(`
-      (?<!\\b(?:thank|bless|(?:says?|tells? \\w+) I love|says? see)[ -])you(?!'re welcome)(?:'?(?:ll|re|ve|d))?, yours?, yourself, yourselves,
-      ur, u(?= (?:can|will|are|r|have|need|get)\\b)
+      (?<!\\b(?:thank|bless|(?:says?|tells? \\w+) I love|says? see)[ -])you(?!'re welcome)(?:'?(?:ll|re|ve|d))?, yours?,
+      yourself, yourselves, ur, u(?= (?:can|will|are|r|have|need|get)\\b)
     `),
     describeMatch: (phrase) => `“${phrase}” can sound like an order. Stories work best with “I” and “my”.`,
     replacements: [],
@@ -61,7 +62,8 @@ export const WARNING_RULES: WarningRule[] = [
   {
     ruleId: 'obligation-modal',
     pattern: createPhrasePattern(`
-      (?:must|should)(?:n'?t)?, ought (?:not )?to, (?:supposed|required) to, (?:had|\\w+'d) better, gotta, \\w+'(?:ve|s) got to,
+      (?:must|should)(?:n'?t)?, ought (?:not )?to, (?:supposed|required) to, (?:had|\\w+'d) better, gotta,
+      \\w+'(?:ve|s) got to,
       (?<!(?:${NEGATION}|\\b(?:may|might|never|nobody|no one))(?: always| ever| even)? )ha(?:ve|s) (?:got )?to(?!-)
     `),
     describeMatch: (phrase) => `“${phrase}” can feel like pressure.`,
@@ -74,10 +76,12 @@ export const WARNING_RULES: WarningRule[] = [
   {
     ruleId: 'evaluative-term',
     pattern: createPhrasePattern(`
-      (?:good|bad|nice|mean|perfect|difficult|best(?! behav)|worst|terrible|horrible) ${JUDGED_PERSON}, big (?:boy|girl)s?(?! bed| underwear| pants),
+      (?:good|bad|nice|mean|perfect|difficult|best(?! behav)|worst|terrible|horrible) ${JUDGED_PERSON},
+      big (?:boy|girl)s?(?! bed| underwear| pants),
       (?:bad|terrible|horrible|awful) (?:person|friend|brother|sister|son|daughter|manners|choices?),
-      (?:bad|silly|mean|wrong|terrible) thing to (?:do|say), naughty, rude, lazy, selfish, stupid, dumb, babyish, bratty, brat,
-      cry-?baby, spoiled(?! milk| food), disobedient, disrespectful, shameful, misbehav\\w+, (?:well|badly)[ -]behaved,
+      (?:bad|silly|mean|wrong|terrible) thing to (?:do|say), naughty, rude, lazy, selfish, stupid, dumb, babyish,
+      bratty, brat, cry-?baby, spoiled(?! milk| food), disobedient, disrespectful, shameful, misbehav\\w+,
+      (?:well|badly)[ -]behaved,
       (?<=\\b(?:I am|I'?m|I was|I will be|(?:we|you|kids|children|boys|girls)(?: are|'re)|s?he(?: is|'s)|being|(?:to|must|should|can) be|^(?!it |this |that |traffic |weather )\\S+ is(?= (?:good|bad) (?:when|if) s?he)) ${DEGREE_ADVERBS})(?:good|bad)(?! at (?!the |school|home)| for| with| to),
       (?<=(?:^|[,;] )(?!morning|evening|\\w*thing|lighting)\\w{2,12}ing (?:\\S{1,20} ){0,6}is ${DEGREE_ADVERBS})(?:bad|wrong|mean|not nice|silly|disgusting)(?! for),
       (?<=\\b(?:it|that)(?: is|'?s) ${DEGREE_ADVERBS})(?:bad|wrong|mean|not nice|silly)(?= to| when|\\W*$),
@@ -124,13 +128,16 @@ export const WARNING_RULES: WarningRule[] = [
       // "I do not have to make eye contact" is the opposite of a demand.
       `\\b(?<!(?:(?:${NEGATION}|nobody|no one) (?:have|has|needs?) to|okay not to|without|if I do not) (?:\\w{1,12} )?)${joinAlternatives(`
         (?:mak(?:es?|ing)|keep(?:s|ing)?|giv(?:es?|ing)|us(?:es?|ing)|holds?|maintains?|practi[cs]es?|shows?) (?:\\w+ ){0,2}eye[ -]contact(?! (?:can|may|is|feels) (?:be |feel )?(?:hard|uncomfortable)),
-        look(?:s|ing)? (?:at )?(?:\\S+ ){1,3}in the eyes?, (?<=\\b(?:I|to|I will|must|should|I can) |^)look (?:at|in|into) (?:their|his|her|(?:\\w+ )?\\w+'s) eyes,
-        eye[ -]contact (?:shows|is (?:polite|important|expected)), (?:good|more) eye[ -]contact,
-        quiet hands, whole[ -]body listening, (?:keeps?|keeping|holds?) ${POSSESSIVE} (?:hands (?:still|quiet)|body quiet), sits? on ${POSSESSIVE} hands,
+        look(?:s|ing)? (?:at )?(?:\\S+ ){1,3}in the eyes?,
+        (?<=\\b(?:I|to|I will|must|should|I can) |^)look (?:at|in|into) (?:their|his|her|(?:\\w+ )?\\w+'s) eyes,
+        eye[ -]contact (?:shows|is (?:polite|important|expected)), (?:good|more) eye[ -]contact, quiet hands,
+        whole[ -]body listening, (?:keeps?|keeping|holds?) ${POSSESSIVE} (?:hands (?:still|quiet)|body quiet),
+        sits? on ${POSSESSIVE} hands,
         hands (?:will |must |should )?(?:stay|be|are) (?:quiet|still(?! wet| dirty| sticky| cold| \\w+ing\\b(?<!during))),
         (?:stop|quit|not|won'?t|no) (?:to )?(?:mak(?:e|ing) (?:\\w+ )?(?:noises|sounds)|lining up ${POSSESSIVE}|repeating|(?:walk|walking) on ${POSSESSIVE} toes),
         (?:stops?|quits?|no|not|never|don'?t|won'?t|mustn'?t|shouldn'?t|avoids?|hides?|instead of|without) (?:to |more |${POSSESSIVE} |hand[ -])?(?:flap|stim|rock|fidget|hum|spin|script|echo|cry)(?:[pmn]?ing)?(?<!(?:stops|(?:baby|babies|chair|ride|boat) (?:\\S{1,9} ){0,2}\\S{1,9}) (?:spin|rock|hum|cry)\\w{0,4}),
-        (?:acts?|acting|looks?|behaves?) normal(?:ly)?, (?:act|be|behave|play)s? like (?:everyone else|(?:the )?other (?:kids|children)),
+        (?:acts?|acting|looks?|behaves?) normal(?:ly)?,
+        (?:act|be|behave|play)s? like (?:everyone else|(?:the )?other (?:kids|children)),
         (?:hides?|holds? (?:in|back)) ${POSSESSIVE} (?:feelings|tears|stims), smiles? even (?:if|when)
       `)}\\b`,
       'i',

@@ -27,7 +27,8 @@ const SEQUENCE_WORD = new RegExp(
 const SUBJECTLESS_VERB = new RegExp(
   `^((?:really|sometimes|often|usually|rarely|only) )?(${joinAlternatives(`
     hates?, loves?, likes, dislikes, wants?, needs?, gets, feels, cries, screams, runs, covers, sits, eats, worries,
-    struggles, refuses, prefers, has, is, doesn['’]t, does(?= not), don['’]t, can['’]t, cannot, won['’]t, might, may, can
+    struggles, refuses, prefers, has, is, doesn['’]t, does(?= not), don['’]t, can['’]t, cannot, won['’]t, might, may,
+    can
   `)})(?= |$)`,
   'i',
 );
@@ -120,10 +121,9 @@ function canShareSentence(kind: FragmentKind, otherKind: FragmentKind): boolean 
   return (kind === otherKind && kind !== 'statement') || (isThing(kind) && isThing(otherKind));
 }
 
-/** Parses an answer that may be a comma-separated list. Neighbouring items of one kind become one fragment. */
-export function parseListFragments(answer: string): Fragment[] {
+function parseList(sentence: string): Fragment[] {
   const groups: { kind: FragmentKind; texts: string[] }[] = [];
-  for (const { kind, text } of splitAnswer(answer).flatMap(splitListItems).map(parseFragment)) {
+  for (const { kind, text } of splitListItems(sentence).map(parseFragment)) {
     const group = groups.at(-1);
     if (group && canShareSentence(group.kind, kind) && group.texts.length < MAX_ITEMS_PER_SENTENCE) {
       group.texts.push(text);
@@ -133,4 +133,9 @@ export function parseListFragments(answer: string): Fragment[] {
     }
   }
   return groups.map(({ kind, texts }) => ({ kind, text: joinList(texts) }));
+}
+
+/** Parses an answer that may be a comma-separated list. Neighbouring items of one kind become one fragment. */
+export function parseListFragments(answer: string): Fragment[] {
+  return splitAnswer(answer).flatMap(parseList);
 }

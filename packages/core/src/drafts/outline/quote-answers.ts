@@ -17,12 +17,12 @@ function removeCommands(answer: string): string {
 }
 
 function quoteAnswer(label: string, answer = ''): string[] {
-  const text = removeCommands(collapseWhitespace(answer)).replace(/["“”]/g, "'");
+  const text = collapseWhitespace(answer).replace(/["“”]/g, "'");
   if (text === '') {
     return [];
   }
   return wrapText(text.replaceAll(READER_NAME_PLACEHOLDER, SHORT_PLACEHOLDER), MAX_QUOTATION_LENGTH)
-    .map((piece) => `“${piece.replaceAll(SHORT_PLACEHOLDER, READER_NAME_PLACEHOLDER)}”`)
+    .map((piece) => `“${removeCommands(piece).replaceAll(SHORT_PLACEHOLDER, READER_NAME_PLACEHOLDER)}”`)
     .map((quotation, index) => (index === 0 ? `${label}: ${quotation}` : quotation));
 }
 

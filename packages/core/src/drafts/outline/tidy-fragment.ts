@@ -80,11 +80,11 @@ function findMissingDeterminer(words: string[]): string | undefined {
   if (/['’]s$/.test(nextWord)) {
     return findDeterminer(nextWord.slice(0, -2));
   }
-  const isPredicate = findBaseForm(nextWord) !== null && !isKnownNoun(nextWord.slice(0, -1));
+  const headNoun = phrase.at(-1) ?? '';
+  const isPredicate = findBaseForm(nextWord) !== null && !isModifier(headNoun) && !isKnownNoun(nextWord.slice(0, -1));
   if (!isFunctionWord(nextWord) && !isPredicate && /\w/.test(nextWord) && !/^(?:cut|\w+ed)$/.test(nextWord)) {
     return undefined;
   }
-  const headNoun = phrase.at(-1) ?? '';
   const isNewThing = phrase[0] === 'new' && isKnownNoun(headNoun);
   if (isNewThing) {
     return isPluralNoun(headNoun) ? undefined : 'a';

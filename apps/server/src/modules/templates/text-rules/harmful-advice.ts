@@ -13,7 +13,8 @@ const OWN_CHOICE = /\bi (?:can|could|like to|choose to) (?!not)/;
 /** Body-safety stories name a harm in order to teach the child to refuse or report it. */
 const PROTECTIVE_ADVICE = createPhrasePattern(`
   (?<!(?:not|never|if|not (?:need|have|allowed|going)) )(?:i|can|will|should|to|always|still|must) (?:tell(?! no)|say \\W?(?:no|stop)|(?:get|ask for|call for) help|call 911),
-  (?:is|are) (?:not|never) (?:okay|ok|safe|allowed|right|true|a safe)(?! to (?:tell|eat|have|drink)| any| dinner| lunch| food), (?:is|are) (?:wrong|unsafe|abuse|dangerous|a myth|a trick|an unsafe|a warning),
+  (?:is|are) (?:not|never) (?:okay|ok|safe|allowed|right|true|a safe)(?! to (?:tell|eat|have|drink)| any| dinner| lunch| food),
+  (?:is|are) (?:wrong|unsafe|abuse|dangerous|a myth|a trick|an unsafe|a warning),
   (?:someone|anyone|somebody|a person|people) (?:\\w+ )?(?:says?|asks?|tells?|tries)
 `);
 

@@ -15,8 +15,9 @@ const PROFANITY_MATCHER = new RegExpMatcher({
 
 const HARMLESS_PHRASE = new RegExp(
   createPhrasePattern(`
-    pussy ?(?:cat|willow)s?, cock-a-doodle, cocker, cock(?:s|ed)? (?:his|her|its) head, (?:blue|great|coal) tits?, tit for tat, spotted dick,
-    spastic (?:cerebral|\\w+plegia|muscles?), chinks? (?:of|in), cum laude, shii?take, cumin, booby, assess\\w*, \\d+
+    pussy ?(?:cat|willow)s?, cock-a-doodle, cocker, cock(?:s|ed)? (?:his|her|its) head, (?:blue|great|coal) tits?,
+    tit for tat, spotted dick, spastic (?:cerebral|\\w+plegia|muscles?), chinks? (?:of|in), cum laude, shii?take, cumin,
+    booby, assess\\w*, \\d+
   `),
   'gi',
 );
@@ -26,19 +27,21 @@ const COMPOUND_SUFFIX = /^[a-z]?(?:|ed|ers?|ing?|y|ies|ots?|(?:hole|head|face|ba
 const SPACED_LETTERS = /\b(?:[a-z][ .*_-]){2,}[a-z]\b/gi;
 
 const SWEARING = createPhrasePattern(`
-  (?:god ?)?damn(?:ed|it)?, dammit, crap(?:py)?, wtf, stfu, pussies, (?:the|to|as|bloody) hell, douche ?bags?, (?:dumb|jack|smart)ass,
-  (?:is|are|am) (?:such )?a prick(?=\\W*$), spaz+, mongoloid, sexy, horny, [a-z]{1,2}[*#]{1,5}(?:ck|k|t|ch|hole|ing)\\w*, (?<!\\*)[fsba]\\*{2,}
+  (?:god ?)?damn(?:ed|it)?, dammit, crap(?:py)?, wtf, stfu, pussies, (?:the|to|as|bloody) hell, douche ?bags?,
+  (?:dumb|jack|smart)ass, (?:is|are|am) (?:such )?a prick(?=\\W*$), spaz+, mongoloid, sexy, horny,
+  [a-z]{1,2}[*#]{1,5}(?:ck|k|t|ch|hole|ing)\\w*, (?<!\\*)[fsba]\\*{2,}
 `);
 const INSULTING_ADJECTIVE = joinAlternatives('stupid, dumb, ugly, worthless, useless, pathetic, disgusting, fat');
 const INSULT = createPhrasePattern(`
-  idiot(?:s|ic)?, morons?, imbeciles?, stupid, dumb, worthless, pathetic, weirdos?, psychos?, brats?, cripples?, scum, shut up,
-  (?:is|are|am) (?:such )?a jerk, (?:fat|ugly|lazy|dirty) (?:pig|cow|slob),
+  idiot(?:s|ic)?, morons?, imbeciles?, stupid, dumb, worthless, pathetic, weirdos?, psychos?, brats?, cripples?, scum,
+  shut up, (?:is|are|am) (?:such )?a jerk, (?:fat|ugly|lazy|dirty) (?:pig|cow|slob),
   (?:an?|are|little|only|for) (?:\\w+ )?(?<!(?:good|sore|bad|gracious|and a) )(?:losers?|freaks?(?! out)),
   (?:i am|i'm|you are|you're|s?he is|(?:kids|children|people) are) (?:an? |so |just )?(?:${INSULTING_ADJECTIVE}|burden|failure|waste of \\w+|defective)
 `);
 /** An insult that the story discusses or denies, as stories about name-calling do. */
 const MENTION = createPhrasePattern(`
-  words?, names?, call(?:s|ed|ing)?, say(?:s|ing)?, said, tell(?:s|ing)?, teases?, feel(?:s|ing)?, thinks?, unkind, hurtful, winners?,
+  words?, names?, call(?:s|ed|ing)?, say(?:s|ing)?, said, tell(?:s|ing)?, teases?, feel(?:s|ing)?, thinks?, unkind,
+  hurtful, winners?,
   (?:not|never|nobody|no one|no|\\w+n't)(?: (?:is|an?|mean|make|me|that|i|am|i'm|such|thing|as)){0,4} (?:${INSULTING_ADJECTIVE}|idiot|loser|freak|burden|failure|weirdo)
 `);
 
