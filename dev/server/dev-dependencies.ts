@@ -1,5 +1,4 @@
-import { GENERATION_TIMEOUTS } from '@social-story/core/api/limits.ts';
-import type { AppDependencies, Clock } from '@social-story/server/context.ts';
+import { DEFAULT_TIMEOUTS, type AppDependencies, type Clock } from '@social-story/server/context.ts';
 import { FakeDraftWriter } from './fake-draft-writer.ts';
 import { FakePictureMaker } from './fake-picture-maker.ts';
 import { FakeReceiptVerifier } from './fake-receipt-verifier.ts';
@@ -15,7 +14,7 @@ export function createDevDependencies(
     publicUrl: 'https://stories.example',
     contactAddress: 'hello@stories.example',
     log: { level: 'warn' },
-    timeouts: GENERATION_TIMEOUTS,
+    timeouts: DEFAULT_TIMEOUTS,
     aiProviderName: 'Example AI',
     draftWriter: new FakeDraftWriter(),
     pictureMaker: new FakePictureMaker(),

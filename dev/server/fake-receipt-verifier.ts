@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Clock } from '@social-story/server/context.ts';
 import {
   StoreVerificationError,
@@ -8,7 +9,10 @@ import { parseFakeReceipt } from './fake-receipt.ts';
 
 const PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** Treats a receipt of `createFakeReceipt` as the id of a subscription that renews every 30 days. */
+/**
+ * Accepts a receipt of `createFakeReceipt` as a subscription that renews every 30 days and belongs to the first
+ * account that sends it. It keeps no state: the subscription's id starts with the time of purchase.
+ */
 export class FakeReceiptVerifier implements ReceiptVerifier {
   readonly #clock: Clock;
 
@@ -17,7 +21,11 @@ export class FakeReceiptVerifier implements ReceiptVerifier {
   }
 
   async verifyReceipt(receipt: string): Promise<string> {
-    return receipt;
+    const purchase = parseFakeReceipt(receipt);
+    if (!purchase) {
+      throw new StoreVerificationError('receipt was not created by createFakeReceipt');
+    }
+    return `${purchase.purchasedAt.getTime()}:${hash('sha256', receipt)}`;
   }
 
   async verifyNotification(): Promise<never> {
@@ -25,19 +33,15 @@ export class FakeReceiptVerifier implements ReceiptVerifier {
   }
 
   async fetchSubscription(subscriptionId: string): Promise<StoreSubscription> {
-    const purchase = parseFakeReceipt(subscriptionId);
-    if (!purchase) {
-      throw new StoreVerificationError('subscriptionId was not created by createFakeReceipt');
-    }
-    const purchasedAtMs = purchase.purchasedAt.getTime();
+    const purchasedAtMs = Number.parseInt(subscriptionId);
     const periodIndex = Math.max(0, Math.floor((this.#clock.now().getTime() - purchasedAtMs) / PERIOD_MS));
     return {
       id: subscriptionId,
       replacedId: null,
-      periodId: `${subscriptionId}.${periodIndex}`,
+      periodId: `${subscriptionId}:${periodIndex}`,
       isActive: true,
       expiresAt: new Date(purchasedAtMs + (periodIndex + 1) * PERIOD_MS),
-      accountId: purchase.accountId,
+      accountId: null,
     };
   }
 }

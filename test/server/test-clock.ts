@@ -1,7 +1,11 @@
 import type { Clock } from '@social-story/server/context.ts';
 
 export class TestClock implements Clock {
-  #timeMs = Date.parse('2027-01-04T09:00:00.000Z');
+  #timeMs: number;
+
+  constructor(startTime = new Date('2027-01-04T09:00:00.000Z')) {
+    this.#timeMs = startTime.getTime();
+  }
 
   now(): Date {
     return new Date(this.#timeMs);

@@ -16,7 +16,7 @@ export interface TestStorage {
   mediaDirectory: string;
 }
 
-async function listTableNames(pool: Pool, schemaNames: string[]): Promise<string[]> {
+export async function listTableNames(pool: Pool, schemaNames: string[]): Promise<string[]> {
   const { rows } = await pool.query<{ name: string }>(
     `select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname = any($1)`,
     [schemaNames],

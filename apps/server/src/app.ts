@@ -10,14 +10,20 @@ import { handleError } from './http/error-handler.ts';
 import { createLoggerOptions, logResponse } from './http/logging.ts';
 import type { RouteScope } from './http/route-scope.ts';
 import { openJobQueue } from './jobs/job-queue.ts';
+import { addAccountDeletionRoute, addDeletionPageRoutes } from './modules/account-deletion/routes.ts';
 import { addAccountRoutes } from './modules/accounts/routes.ts';
 import { requireSession } from './modules/auth/require-session.ts';
 import { addSessionRoutes, addSignInRoutes } from './modules/auth/routes.ts';
+import { addPurchaseRoute, addWebhookRoutes } from './modules/billing/routes.ts';
+import { addBlockRoutes } from './modules/blocks/routes.ts';
 import { addInvitePageRoute, addInviteRoutes, addMemberRoutes } from './modules/editions/routes.ts';
 import { addGenerationRoutes, addPictureDownloadRoute } from './modules/generation/routes.ts';
+import { addLegalRoutes } from './modules/legal/routes.ts';
 import { addMediaTransferRoutes, addMediaUrlRoutes } from './modules/media/routes.ts';
+import { addReportRoutes } from './modules/reports/routes.ts';
 import { addStoryRoutes } from './modules/stories/routes.ts';
 import { addSystemRoutes } from './modules/system/routes.ts';
+import { addTemplateRoutes } from './modules/templates/routes.ts';
 import { RateLimiter } from './security/rate-limiter.ts';
 
 declare module 'fastify' {
@@ -33,6 +39,9 @@ const PUBLIC_ROUTES = [
   addPictureDownloadRoute,
   addMediaTransferRoutes,
   addInvitePageRoute,
+  addWebhookRoutes,
+  addDeletionPageRoutes,
+  addLegalRoutes,
 ];
 
 const SESSION_ROUTES = [
@@ -43,6 +52,11 @@ const SESSION_ROUTES = [
   addMediaUrlRoutes,
   addInviteRoutes,
   addMemberRoutes,
+  addTemplateRoutes,
+  addReportRoutes,
+  addBlockRoutes,
+  addPurchaseRoute,
+  addAccountDeletionRoute,
 ];
 
 async function registerPlugins(app: FastifyInstance): Promise<void> {

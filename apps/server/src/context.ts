@@ -1,4 +1,5 @@
 import type { Store } from '@social-story/core/api/billing.ts';
+import { GENERATION_TIMEOUTS } from '@social-story/core/api/limits.ts';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import type { PgBoss } from 'pg-boss';
@@ -14,6 +15,14 @@ export interface Clock {
   now: () => Date;
 }
 
+interface Timeouts {
+  draftMs: number;
+  pictureMs: number;
+  storeMs: number;
+}
+
+export const DEFAULT_TIMEOUTS: Timeouts = { ...GENERATION_TIMEOUTS, storeMs: 8000 };
+
 /** What an entry point passes to `buildApp`. A feature whose adapter is absent responds 503. */
 export interface AppDependencies {
   /** Connected to a migrated database. The entry point ends it. */
@@ -25,7 +34,7 @@ export interface AppDependencies {
   /** The addresses of the proxies whose X-Forwarded-For header is trusted. */
   trustProxy?: string[];
   log: LogOptions;
-  timeouts: { draftMs: number; pictureMs: number };
+  timeouts: Timeouts;
   mailer: Mailer;
   /** Shown on the terms and privacy pages. */
   contactAddress: string;

@@ -1,9 +1,11 @@
-import { GENERATION_TIMEOUTS } from '@social-story/core/api/limits.ts';
 import { createAiAdapters } from './adapters/ai-provider.ts';
+import { createAppStoreVerifier } from './adapters/app-store-verifier.ts';
 import { DiskMediaStorage } from './adapters/disk-media-storage.ts';
+import { createPlayVerifier } from './adapters/play-verifier.ts';
 import { SmtpMailer } from './adapters/smtp-mailer.ts';
 import { buildApp } from './app.ts';
 import { loadEnvironment, readConfig } from './config.ts';
+import { DEFAULT_TIMEOUTS } from './context.ts';
 import { connectDatabase, migrateDatabase } from './db/connect-database.ts';
 import { startWorkers } from './jobs/workers.ts';
 import { drainApp, startListening, waitForShutdownSignal } from './process/lifecycle.ts';
@@ -21,11 +23,14 @@ async function runServer(): Promise<void> {
     publicUrl: config.PUBLIC_URL,
     trustProxy: config.TRUST_PROXY,
     log: { level: 'info' },
-    timeouts: GENERATION_TIMEOUTS,
+    timeouts: DEFAULT_TIMEOUTS,
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     contactAddress: config.MAIL_FROM,
     mediaStorage: await DiskMediaStorage.openDirectory(config.MEDIA_DIRECTORY),
-    receiptVerifiers: {},
+    receiptVerifiers: {
+      'app-store': config.appStore && createAppStoreVerifier(config.appStore),
+      play: config.play && createPlayVerifier(config.play, config.PUBLIC_URL),
+    },
     ...(config.ai && createAiAdapters(config.ai)),
   });
   await startWorkers(app.context);

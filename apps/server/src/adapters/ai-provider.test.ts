@@ -133,7 +133,7 @@ test.each([
   { path: '/draft', body: dentistDraftRequest },
   { path: '/picture', body: parkPictureRequest },
 ])('a stall of $path gives 503 and uses no credit', async ({ path, body }) => {
-  const { client } = await createFixture([], { timeouts: { draftMs: 100, pictureMs: 100 } });
+  const { client } = await createFixture([], { timeouts: { draftMs: 100, pictureMs: 100, storeMs: 100 } });
 
   expect((await client.post(path, body)).status).toBe(503);
   expect(await client.getAccount()).toMatchObject({ storyCredits: 3, pictureCredits: 10 });

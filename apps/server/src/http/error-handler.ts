@@ -1,3 +1,4 @@
+import type { ErrorResponse } from '@social-story/core/api/errors.ts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isTransientDatabaseError } from '../db/database-errors.ts';
 import { ApiError, RateLimitError } from './api-error.ts';
@@ -23,7 +24,8 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   return new ApiError('internal_error', `request ${request.id} failed`);
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+/** Logs a server fault, and sets the status and headers. The caller sends the body. */
+export function prepareErrorReply(error: FastifyError, request: FastifyRequest, reply: FastifyReply): ErrorResponse {
   const apiError = toApiError(error, request);
   if (apiError.statusCode >= 500) {
     request.log.error({ err: error }, 'request failed');
@@ -31,5 +33,10 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   if (apiError instanceof RateLimitError) {
     reply.header('retry-after', apiError.retryAfterSeconds);
   }
-  return reply.status(apiError.statusCode).send(apiError.toResponse());
+  reply.status(apiError.statusCode);
+  return apiError.toResponse();
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  return reply.send(prepareErrorReply(error, request, reply));
 }

@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.ts';
 import { deleteExpiredCredentials } from '../modules/auth/queries.ts';
+import { refreshEndedSubscriptions } from '../modules/billing/service.ts';
 import { deleteExpiredInvites } from '../modules/editions/queries.ts';
 import { deleteExpiredGenerations } from '../modules/generation/queries.ts';
 import { removeUnusedMedia } from '../modules/media/remove-unused-media.ts';
@@ -13,6 +14,7 @@ async function deleteExpiredRows({ db, clock }: AppContext): Promise<void> {
 
 export const SCHEDULED_JOBS = [
   { name: 'delete-expired-rows', cron: '*/5 * * * *', runJob: deleteExpiredRows },
+  { name: 'refresh-ended-subscriptions', cron: '* * * * *', runJob: refreshEndedSubscriptions },
   { name: 'remove-unused-media', cron: '0 3 * * *', runJob: removeUnusedMedia },
 ];
 

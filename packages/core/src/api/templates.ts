@@ -59,7 +59,7 @@ export const templateListSchema = z.object({
 });
 export type TemplateList = z.infer<typeof templateListSchema>;
 
-export const ownTemplateSchema = templateSummarySchema.omit({ isOwn: true }).extend({
+export const ownTemplateSchema = templateSummarySchema.extend({
   storyId: z.uuid(),
   /** `rejected` by the text check, `hidden` by reports until a moderator decides, `removed` by a moderator. */
   state: z.enum(['published', 'rejected', 'withdrawn', 'hidden', 'removed']),

@@ -1,7 +1,7 @@
 import type { ReportReason } from '@social-story/core/api/reports.ts';
 import type { TemplateContent } from '@social-story/core/api/templates.ts';
 import type { TextViolation } from '@social-story/core/api/text-violation.ts';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { bigserial, index, jsonb, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { bytea, tsvector } from '../column-types.ts';
 import { accounts } from './accounts.ts';
@@ -35,6 +35,11 @@ export const templates = pgTable(
   ],
 );
 export type TemplateRow = typeof templates.$inferSelect;
+
+export const IS_PUBLIC_TEMPLATE = and(
+  eq(templates.publicationState, 'published'),
+  eq(templates.moderationState, 'allowed'),
+);
 
 export const templateReports = pgTable(
   'template_reports',

@@ -39,3 +39,12 @@ export async function lockAccount(transaction: Database, accountId: string): Pro
 export async function updateAccountRow(db: Database, accountId: string, changes: Partial<AccountRow>): Promise<void> {
   await db.update(accounts).set(changes).where(eq(accounts.id, accountId));
 }
+
+export async function hasAccount(db: Database, accountId: string): Promise<boolean> {
+  return (await db.$count(accounts, eq(accounts.id, accountId))) > 0;
+}
+
+/** Every row of the account is deleted by cascade. */
+export async function deleteAccountRow(db: Database, accountId: string): Promise<void> {
+  await db.delete(accounts).where(eq(accounts.id, accountId));
+}

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { parseBearerToken } from '../../http/bearer-token.ts';
 import type { RouteScope } from '../../http/route-scope.ts';
 import { hashSecret } from '../../security/hashes.ts';
 import { prepareFindActiveSession, type ActiveSession } from '../accounts/summary-queries.ts';
@@ -11,10 +12,6 @@ declare module 'fastify' {
     session: ActiveSession;
     accountId: string;
   }
-}
-
-export function parseBearerToken(authorizationHeader: string | undefined): string | undefined {
-  return authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
 /** Makes every route of `scope` respond 401 without a valid session token, before it reads the body. */

@@ -68,7 +68,7 @@ describe.each([
   });
 
   test('aborts the provider and charges nothing on a timeout', async () => {
-    const { client, provider } = await createFixture({ timeouts: { draftMs: 10, pictureMs: 10 } });
+    const { client, provider } = await createFixture({ timeouts: { draftMs: 10, pictureMs: 10, storeMs: 10 } });
 
     const response = await client.post(path, body);
 
