@@ -21,6 +21,7 @@ import { SessionStore } from './session-store.ts';
 import { settingsSchema, type Settings } from './settings.ts';
 import { StoryItemStore } from './story-item-store.ts';
 import { StoryStore } from './story-store.ts';
+import { SyncStore } from './sync-store.ts';
 
 export interface Stores {
   storage: RecordStorage;
@@ -29,6 +30,7 @@ export interface Stores {
   purchase: PurchaseStore;
   media: MediaStore;
   stories: StoryStore;
+  sync: SyncStore;
   readings: StoryItemStore<Reading>;
   reminders: StoryItemStore<Reminder>;
   session: SessionStore;
@@ -42,11 +44,13 @@ export interface Stores {
 
 export async function loadStores(services: Services): Promise<Stores> {
   const storage = new RecordStorage(services);
+  const session = new SessionStore(storage, services);
   const persistedStores = {
-    stories: new StoryStore(storage, services.clock),
+    stories: new StoryStore(storage, services.clock, session),
+    sync: new SyncStore(storage),
     readings: new StoryItemStore(storage, 'readings/', readingSchema),
     reminders: new StoryItemStore(storage, 'reminders/', reminderSchema),
-    session: new SessionStore(storage, services),
+    session,
     settings: new PersistedValue(storage, 'settings', settingsSchema, settingsSchema.parse({})),
     readerSettings: new PersistedValue(
       storage,

@@ -1,3 +1,4 @@
+import { identity } from 'es-toolkit';
 import { observable, runInAction } from 'mobx';
 import type { z } from 'zod';
 import type { RecordStorage } from './record-storage.ts';
@@ -8,11 +9,19 @@ export class PersistedMap<Value> {
   readonly #storage: RecordStorage;
   readonly #keyPrefix: string;
   readonly #schema: z.ZodType<Value>;
+  readonly #encodeValue: (value: Value) => unknown;
 
-  constructor(storage: RecordStorage, keyPrefix: string, schema: z.ZodType<Value>) {
+  /** `encodeValue` returns the stored form of a value, which `schema` parses. */
+  constructor(
+    storage: RecordStorage,
+    keyPrefix: string,
+    schema: z.ZodType<Value>,
+    encodeValue: (value: Value) => unknown = identity,
+  ) {
     this.#storage = storage;
     this.#keyPrefix = keyPrefix;
     this.#schema = schema;
+    this.#encodeValue = encodeValue;
   }
 
   async load(): Promise<void> {
@@ -40,7 +49,8 @@ export class PersistedMap<Value> {
   }
 
   set(id: string, value: Value): void {
-    this.#storage.write(this.#keyPrefix + id, value);
+    // Encoded once per batched write, not once per call.
+    this.#storage.write(this.#keyPrefix + id, { toJSON: () => this.#encodeValue(value) });
     runInAction(() => this.#values.set(id, value));
   }
 

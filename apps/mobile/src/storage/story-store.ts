@@ -1,21 +1,40 @@
 import { findStarterStory } from '@social-story/core/starters/starter-stories.ts';
 import { stampChanges } from '@social-story/core/story/stamp-changes.ts';
-import type { Story } from '@social-story/core/story/story-schema.ts';
+import { storySchema, type Story } from '@social-story/core/story/story-schema.ts';
+import { computed, makeObservable, observable, runInAction, type IComputedValue } from 'mobx';
 import type { Services } from '../platform/services.ts';
 import { PersistedMap } from './persisted-map.ts';
 import type { RecordStorage } from './record-storage.ts';
-import { storyRecordSchema, type StoryRecord, type StoryRole } from './story-record.ts';
+import type { SessionStore } from './session-store.ts';
+import {
+  isLinkedTo,
+  packRecord,
+  storyRecordSchema,
+  type LinkedRecord,
+  type StoryRecord,
+  type StoryRole,
+  type SyncMetadata,
+} from './story-record.ts';
 import { UndoHistory } from './undo-history.ts';
 
-/** The only writer of story records. */
+/**
+ * The only writer of story records. A story that was shared with an account is hidden unless that account has the
+ * current or expired session. Its record is kept, because it may hold unsent edits.
+ */
 export class StoryStore {
+  /** Increases when the user adds or edits a story, and not when sync does. */
+  editCount = 0;
+
   readonly #records: PersistedMap<StoryRecord>;
   readonly #undoHistories = new Map<string, UndoHistory>();
   readonly #clock: Services['clock'];
+  readonly #accountId: IComputedValue<string | undefined>;
 
-  constructor(storage: RecordStorage, clock: Services['clock']) {
-    this.#records = new PersistedMap(storage, 'story/', storyRecordSchema);
+  constructor(storage: RecordStorage, clock: Services['clock'], session: SessionStore) {
+    this.#records = new PersistedMap(storage, 'story/', storyRecordSchema, packRecord);
     this.#clock = clock;
+    this.#accountId = computed(() => (session.account ?? session.expiredAccount)?.id);
+    makeObservable(this, { editCount: observable });
   }
 
   load(): Promise<void> {
@@ -27,10 +46,20 @@ export class StoryStore {
   }
 
   listRecords(): StoryRecord[] {
-    return this.#records.list();
+    return this.#records.list().filter((record) => this.#isVisible(record));
+  }
+
+  /** The records that sync under `accountId`, whether or not it is signed in. */
+  listLinkedRecords(accountId: string): LinkedRecord[] {
+    return this.#records.list().filter((record) => isLinkedTo(record, accountId));
   }
 
   findRecord(storyId: string): StoryRecord | undefined {
+    const record = this.#records.get(storyId);
+    return record && this.#isVisible(record) ? record : undefined;
+  }
+
+  findRecordIncludingHidden(storyId: string): StoryRecord | undefined {
     return this.#records.get(storyId);
   }
 
@@ -44,10 +73,38 @@ export class StoryStore {
   }
 
   addStory(story: Story): void {
-    if (this.findStory(story.id)) {
-      throw new Error(`storyId ${story.id} already exists`);
+    this.#addRecord({ local: story, sync: null });
+  }
+
+  /** Adds a story from a backup under its old id. If that id is deleted or taken on the server, sync assigns a new one. */
+  addRestoredStory(story: Story): void {
+    this.#addRecord({ local: { ...story, ownerId: null }, sync: null, restoredFromId: story.id });
+  }
+
+  hasStoryOrRestoredCopy(storyId: string): boolean {
+    return this.#hasStoryId(storyId) || this.#records.list().some(({ restoredFromId }) => restoredFromId === storyId);
+  }
+
+  /** Writes a record for sync. The undo history is cleared, because its documents lack the remote edits. */
+  replaceRecord(record: StoryRecord): void {
+    runInAction(() => {
+      this.#records.set(record.local.id, record);
+      this.#undoHistories.get(record.local.id)?.clear();
+    });
+  }
+
+  /** Links an own story to an account, or with null makes it local. */
+  setOwnerMetadata(storyId: string, sync: SyncMetadata | null): void {
+    const record = this.#getRecord(storyId);
+    this.#records.set(storyId, { ...record, local: { ...record.local, ownerId: sync?.accountId ?? null }, sync });
+  }
+
+  updateSyncMetadata(storyId: string, changes: Partial<SyncMetadata>): void {
+    const record = this.#getRecord(storyId);
+    if (!record.sync) {
+      throw new Error(`storyId ${storyId} has no sync metadata`);
     }
-    this.#records.set(story.id, storyRecordSchema.parse({ local: story, sync: null }));
+    this.#records.set(storyId, { ...record, sync: { ...record.sync, ...changes } });
   }
 
   /** Applies one of the user's edits as an undoable step. See `UndoHistory.push` for `undoGroupKey`. */
@@ -79,6 +136,28 @@ export class StoryStore {
     this.#undoHistories.delete(storyId);
   }
 
+  #isVisible({ sync }: StoryRecord): boolean {
+    return sync === null || sync.role === 'owner' || sync.accountId === this.#accountId.get();
+  }
+
+  #hasStoryId(storyId: string): boolean {
+    return this.#records.get(storyId) !== undefined || findStarterStory(storyId) !== undefined;
+  }
+
+  #addRecord(record: StoryRecord): void {
+    if (this.#hasStoryId(record.local.id)) {
+      throw new Error(`storyId ${record.local.id} already exists`);
+    }
+    this.#saveUserChange({ ...record, local: storySchema.parse(record.local) });
+  }
+
+  #saveUserChange(record: StoryRecord): void {
+    runInAction(() => {
+      this.#records.set(record.local.id, record);
+      this.editCount++;
+    });
+  }
+
   #getRecord(storyId: string): StoryRecord {
     const record = this.findRecord(storyId);
     if (!record) {
@@ -101,6 +180,6 @@ export class StoryStore {
       throw new Error(`storyId ${edited.id} is read-only for role viewer`);
     }
     const local = stampChanges(record.local, edited, this.#clock.now().toISOString());
-    this.#records.set(local.id, { ...record, local });
+    this.#saveUserChange({ ...record, local });
   }
 }

@@ -1,10 +1,26 @@
 import { revokeSession } from '../api/auth.ts';
-import { API_QUERY_KEY } from '../api/query-client.ts';
+import { DEVICE_SECRET_KEY } from '../storage/device-secret.ts';
+import { isCompleteOnServer } from '../storage/story-record.ts';
 import type { Dependencies } from './dependencies.ts';
+import { endSession } from './end-session.ts';
+import { removeStoryData } from './remove-story-data.ts';
 
-export async function signOut({ api, stores, queryClient }: Dependencies): Promise<void> {
+/** `shouldRemoveSyncedStories` never removes an own story that has an edit or a file that the server lacks. */
+export async function signOut(dependencies: Dependencies, { shouldRemoveSyncedStories = false } = {}): Promise<void> {
+  const { api, services, stores } = dependencies;
+  const account = stores.session.account ?? stores.session.expiredAccount;
+  if (!account) {
+    return;
+  }
   // Sign-out works offline: the device discards the only copy of the token either way.
   await revokeSession(api).catch(() => undefined);
-  await stores.session.endSession();
-  await queryClient.resetQueries({ queryKey: [API_QUERY_KEY] });
+  // Without an email address, the secret is the account's only credential.
+  if (account.email !== null) {
+    await services.secureStorage.removeItem(DEVICE_SECRET_KEY);
+  }
+  await endSession(dependencies, account.id);
+  if (shouldRemoveSyncedStories) {
+    const syncedRecords = stores.stories.listLinkedRecords(account.id).filter(isCompleteOnServer);
+    await Promise.all(syncedRecords.map(({ local }) => removeStoryData(dependencies, local.id)));
+  }
 }
