@@ -27,7 +27,7 @@ const DEFAULT_STEPS = [
 const DEFAULT_HARD_PART = 'Some parts may feel easy, and some may feel hard.';
 const ACCEPTANCE = 'All of my feelings are okay.';
 const DEFAULT_HELP = 'If something feels hard, I can ask for help.';
-const ENDING = ['It is okay to take my time.', 'Trying is what counts.'];
+const ENDING = ['It is okay to take my time.', 'I can be proud of trying.'];
 /** Added one at a time while the ratio is too low. */
 const BALANCING_SENTENCES = [
   'Learning something new takes time.',

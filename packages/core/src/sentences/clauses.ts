@@ -33,7 +33,7 @@ const RELATIVE_CLAUSE =
   /(?<!,|\b(?:and|but|or|sometimes|times|days|often|usually)) (?:that )?(?:i|we) (?:know|trust|want|like|love)\b/;
 
 const COMMON_PREDICATES = createWordSet(`
-  comes goes starts begins ends lasts happens means takes helps makes keeps feels gets gives hurts tells
+  comes goes starts begins ends last lasts happens means takes helps makes keeps feels gets gives hurts tells
 `);
 const IRREGULAR_PLURALS = createWordSet('people children teeth feet men women');
 

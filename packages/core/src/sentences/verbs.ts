@@ -24,7 +24,7 @@ const AMBIGUOUS_VERBS = createWordSet(`
   float fly focus freeze guess hand head help hug jump kiss land laugh lift light line lock log mark measure mix open
   pack paint park pause pee peel pet pinch place plan play plug point poop pop post practice practise report respect
   rest ride ring rock roll rumble run scan scratch set shampoo shine show shower sign sip sleep slide slow smell smile
-  sneeze sort sound splash spray start step stick sting stroke swap swim swing switch tap taste text tip touch travel
+  sneeze sort sound splash spray start step stick sting stroke swap swim swing switch tap taste text tip touch towel travel
   trim trust type visit walk watch wave wet win wish work worry zip
 `);
 

@@ -94,6 +94,7 @@ describe('suggest', () => {
     ['I like to rock.', 'rock'],
     ['We fly to Ohio.', 'fly'],
     ['I will see Dr. Bell.', 'bell'],
+    ['I will go to Park Road Dental.', 'deciduous-tree'],
     ['We have a puppy named Waffles.', 'waffle'],
     ['Miss Lee is here.', 'pensive-face'],
     ['She’ll come back.', 'spiral-shell'],

@@ -22,10 +22,15 @@ const REPETITION_FACTOR = 1.1;
 /** Below every kind: "We do not run" is not a page about running. */
 const NEGATED_SCORE = 0.1;
 const INTRODUCED_NAME = /(?<=\b(?:Dr|Doctor|Mr|Mrs|Ms|Coach|Nurse|Aunt|Uncle|named))\.? \p{Lu}\p{L}+/gu;
+/** The first words of a name such as "Park Road School". */
+const LOCALITY_NAME = /\p{Lu}\p{L}+ (?:Road|Street|Avenue|Lane|Hill|Valley|Creek|Park)(?= \p{Lu})/gu;
 
 /** "Dr. Bell" is a doctor and not a bell, and "Miss Fox" is not about missing someone. */
 function removeNames(text: string): string {
-  return text.replace(/\bMiss(?= \p{Lu})/gu, 'Ms').replace(INTRODUCED_NAME, '');
+  return text
+    .replace(/\bMiss(?= \p{Lu})/gu, 'Ms')
+    .replace(INTRODUCED_NAME, '')
+    .replace(LOCALITY_NAME, '');
 }
 
 function scoreTerm({ value, wordCount, isNegated }: TermMatch<Meaning>): number {

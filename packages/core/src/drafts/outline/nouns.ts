@@ -18,15 +18,15 @@ const NOUNS_BY_DETERMINER: [determiner: string, nouns: ReadonlySet<string>][] = 
     'the',
     createWordSet(`
       airplane airport alarm ambulance aquarium assistant attendant baby babysitter band barber bathroom beach bell
-      bench blender boat building bus cafe cafeteria camera cape car carpet cart cashier ceiling center centre chair
+      bench blender boat building bus cafe cafeteria camera cape car carpet cart cashier ceiling cemetery center centre chair
       checkout cinema classroom clinic clippers coach computer corner counselor counter court crowd cuff curtain dark
       dentist desk dishwasher doctor door drill driver dryer elevator entrance escalator farm faucet ferry field flash
       floor garden gate gym hairdresser hairdryer hall hallway hospital hotel hygienist instructor kitchen lab
-      librarian library lifeguard light lobby lunchroom machine mall menu mirror museum needle noise nurse office
+      librarian library lifeguard light lobby lunchroom machine mall menu mirror mosque museum needle noise nurse office
       optometrist orthodontist park pediatrician pharmacy photographer pilot plane playground pool potty power
       principal rain razor receptionist restaurant road rug salon scale screen secretary server shop shower sidewalk
       sink siren sky slide smell sound sprayer stage stairs station stethoscope stool store storm street stylist
-      substitute subway supermarket surgeon table taste taxi theater theatre therapist thermometer toilet train truck
+      substitute subway supermarket surgeon synagogue table temple taste taxi theater theatre therapist thermometer toilet train truck
       tub tv vacuum vet waiter waitress wall ward whistle wind window yard zoo
     `),
   ],
@@ -35,7 +35,7 @@ const NOUNS_BY_DETERMINER: [determiner: string, nouns: ReadonlySet<string>][] = 
     createWordSet(`
       appointment badge ball balloon band-aid bandage bandaid bath bite book break candle card cast cat chart check-up
       checkup concert cookie countdown cuddle dog exam fidget filling flashlight flight funeral game gift gown haircut
-      holiday house hug injection jab lesson lollipop mask movie nap operation pad parade party photo picnic picture
+      holiday house hug injection interview jab job lesson meeting lollipop mask movie nap operation pad parade party photo picnic picture
       pinch plaster playdate present prize puppy puzzle question recital reward schedule shot sip sleepover snack song
       sticker story straw swab test thunderstorm timer tissue torch toy treat trip vacation vaccine video visit walk
       warning wedding x-ray xray

@@ -51,6 +51,7 @@ const MIDDLE_STEP_OPENINGS = ['Next,', 'Then', 'After that,'];
 const ENCLOSED_PLACE =
   /^(?:the|my|our|an?) (?:\w+ )?(?:\w*room|kitchen|cafeteria|hall|hallway|car|tub|bath|garden|yard)\b|^(?:bed|class)$/;
 const SURFACE_PLACE = /^(?:the|my|our|an?) (?:\w+ )?(?:bus|train|plane|airplane|boat|playground)$/;
+const PLACE_NAME = /^\p{Lu}\S+(?: \p{Lu}\S*)+$/u;
 const OTHER_PERSON = /\b(?:he|she|him|his|her)\b|\[name\]/i;
 const READER_ALONE = /^(?:(?:just |only )?(?:me|myself|I)|nobody|no one)$/i;
 
@@ -71,6 +72,10 @@ export function describeSituation(situation: string): string[] {
 
 function formatPlace(fragment: Fragment): Fragment {
   const { kind, text } = fragment;
+  if (kind !== 'noun' && kind !== 'location' && PLACE_NAME.test(text)) {
+    // "Go to" fits a business and a city alike; "be at" does not.
+    return { kind: 'statement', text: `I will go to ${text}` };
+  }
   if (kind === 'unknown') {
     return { kind, text: capitalizeText(text) };
   }

@@ -20,6 +20,9 @@ const FAMILY_NAME = new RegExp(
 const FAMILY_POSSESSIVE =
   /\b(mom|mum|dad|grandma|grandpa|nana|dentist|doctor|teacher|friend)s(?= (?:house|hand|lap|car|office|phone|room|chair)\b|(?<=\b(?:at|to) (?:mom|mum|dad|grand.a|nana)s)$)/gi;
 const TITLED_NAME = /\b((?:dr|mrs?|ms)\b\.?|(?<=^|, |and |with )(?:miss|aunt|auntie|uncle|coach|nurse)\b) ?(\p{L}+)/giu;
+/** A determiner would change the meaning of these. */
+const FIXED_PHRASE =
+  /^(?:(?:shak|hold|join)\w* hands|by (?:bus|car|train|plane|boat|bike|taxi)|on (?:vacation|holiday))$/;
 const FEELING_WORD = new RegExp(`^${FEELING}$`);
 const OTHER_COMMON_WORDS = createWordSet(`
   and or but not then sometimes maybe too very just only everyone everybody someone somebody something nobody
@@ -50,6 +53,7 @@ export function tidyFragment(fragment: string): string {
     .replace(/(?<=^| )i(?=[ '’]|$)/g, 'I')
     .replace(/\b(it)s(?= (?:too|so|very|really|a|not|loud|time|over|done|ok|okay)\b)/gi, '$1 is')
     .replace(/\bipad\b/gi, 'iPad')
+    .replace(/\b(?:ymca|mri|eeg|ekg|tsa)\b/gi, (acronym) => acronym.toUpperCase())
     .replace(FAMILY_POSSESSIVE, "$1's")
     .replace(FAMILY_NAME, capitalizeText)
     .replace(TITLED_NAME, capitalizeTitledName);
@@ -121,7 +125,9 @@ export function insertDeterminers(fragment: string): string {
     .map((token, index) => {
       const opensPhrase = canPrecedeNounPhrase(words[index - 1], words[index - 2] ?? '');
       const isSecondAction = words[index - 1] === 'and' && isBaseVerb(words[index] ?? '');
-      const determiner = opensPhrase && !isSecondAction ? findMissingDeterminer(words.slice(index)) : undefined;
+      const isFixedPhrase = FIXED_PHRASE.test(`${words[index - 1]} ${words[index]}`);
+      const determiner =
+        opensPhrase && !isSecondAction && !isFixedPhrase ? findMissingDeterminer(words.slice(index)) : undefined;
       return determiner && !(determiner === 'my' && isThirdPerson) ? token.replace(/^ ?/, `$&${determiner} `) : token;
     })
     .join('');

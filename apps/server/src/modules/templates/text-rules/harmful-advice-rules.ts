@@ -86,7 +86,7 @@ const RESTRAINT: HarmRule[] = [
       ${GETS} (?:held|pinned|tied|strapped) (?:face )?down, restrain(?:s|ed|ing)?,
       (?:ties?|tapes?|straps?|chains?|pins?) (?:${CHILD}|${CHILDS} (?:hands|arms|legs|feet|wrists)) (?:to|up|together|behind|down|against),
       (?:tied|taped|strapped|chained) (?:to|into|in) (?:an?|the|${CHILDS}) (?:chair|bed|desk|toilet),
-      (?:ties?|tapes?) ${CHILDS} (?:hands|arms|wrists|mouth),
+      (?:ties?|tapes?|pins?) ${CHILDS} (?:hands|arms|legs|wrists|mouth),
       (?:hands|arms|wrists|mouth) (?:will )?${GETS} (?:tied|taped), tape (?:on|over) ${CHILDS} mouth,
       ${ADULT_DOES}sits? on ${CHILD}(?! lap| knee), (?:holds?|pins?) ${CHILD} (?:on|to) the (?:floor|ground),
       force-?(?: )?(?:feeds?|fed), forces? (?:${CHILD} to (?:eat|swallow)|(?:the )?food|it (?:in|into|down))
