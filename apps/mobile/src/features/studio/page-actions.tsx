@@ -1,16 +1,19 @@
 import type { Page } from '@social-story/core/story/page-schema.ts';
+import { compact } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Image from 'lucide-react-native/icons/image';
 import Mic from 'lucide-react-native/icons/mic';
 import Shapes from 'lucide-react-native/icons/shapes';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppContext } from '../../app-context.ts';
 import { Button } from '../../components/button.tsx';
 import { Row } from '../../components/row.tsx';
 import type { Studio } from './create-studio.ts';
 import { useOpenEditingScreen } from './use-open-editing-screen.ts';
 
-export function PageActions({
+export const PageActions = observer(function PageActions({
   studio,
   page,
   pageNumber,
@@ -20,11 +23,13 @@ export function PageActions({
   pageNumber: number;
 }): ReactNode {
   const openEditingScreen = useOpenEditingScreen(studio);
-  const actions = [
+  const { permissions } = useAppContext().stores;
+  const isNarrationShown = page.narration !== null || permissions.audioRecorder !== 'denied';
+  const actions = compact([
     { label: 'Picture', route: 'picture', icon: Image },
-    { label: 'Narration', route: 'narration', icon: page.narration ? CircleCheck : Mic },
+    isNarrationShown && { label: 'Narration', route: 'narration', icon: page.narration ? CircleCheck : Mic },
     { label: 'Activity', route: 'activity', icon: page.activity ? CircleCheck : Shapes },
-  ];
+  ]);
   return (
     <Row isWrapping style={styles.row}>
       {actions.map(({ label, route, icon }) => (
@@ -40,6 +45,6 @@ export function PageActions({
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { flex: 1, rowGap: 0 } });

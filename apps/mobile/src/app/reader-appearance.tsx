@@ -1,0 +1,1 @@
+export { ReaderAppearanceScreen as default } from '../features/reader/reader-appearance-screen.tsx';

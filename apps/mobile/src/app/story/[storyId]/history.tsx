@@ -1,0 +1,1 @@
+export { StoryHistoryScreen as default } from '../../../features/history/story-history-screen.tsx';

@@ -1,0 +1,1 @@
+export { NarrationScreen as default } from '../../../features/narration/narration-screen.tsx';

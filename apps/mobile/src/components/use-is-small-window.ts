@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH = 375;
+const MIN_REGULAR_HEIGHT = 600;
+
+/** True on the smallest phones, and on any phone in landscape. */
+export function useIsSmallWindow(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
+}

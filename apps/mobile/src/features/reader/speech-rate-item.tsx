@@ -1,0 +1,33 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useAppContext } from '../../app-context.ts';
+import { ListItem } from '../../components/list-item.tsx';
+import { MenuSheet } from '../../components/menu-sheet.tsx';
+
+const SPEECH_RATES = [
+  { title: 'Very slow', speechRate: 0.6 },
+  { title: 'Slow', speechRate: 0.8 },
+  { title: 'Normal', speechRate: 1 },
+  { title: 'Fast', speechRate: 1.15 },
+];
+
+export const SpeechRateItem = observer(function SpeechRateItem(): ReactNode {
+  const { readerSettings } = useAppContext().stores;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const items = SPEECH_RATES.map(({ title, speechRate }) => ({
+    title,
+    isSelected: speechRate === readerSettings.get().speechRate,
+    onPress: () => readerSettings.update({ speechRate }),
+  }));
+  return (
+    <>
+      <ListItem
+        title="Voice speed"
+        value={items.find(({ isSelected }) => isSelected)?.title}
+        hasChevron
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <MenuSheet title="Voice speed" items={items} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+});
