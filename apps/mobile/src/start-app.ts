@@ -1,6 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { autorun } from 'mobx';
 import type { Services } from './platform/services.ts';
+import { SyncEngine } from './sync/sync-engine.ts';
+import { startSyncScheduler } from './sync/sync-scheduler.ts';
 import { watchAccount } from './use-cases/account.ts';
 import { loadDependencies, type Dependencies } from './use-cases/dependencies.ts';
 import { removeUnreferencedMedia } from './use-cases/remove-unreferenced-media.ts';
@@ -8,6 +10,7 @@ import { watchPurchases } from './use-cases/watch-purchases.ts';
 import { watchReminders } from './use-cases/watch-reminders.ts';
 
 export interface AppRuntime extends Dependencies {
+  syncEngine: SyncEngine;
   /** Ends all background work and writes what is pending. */
   stop: () => Promise<void>;
 }
@@ -17,6 +20,7 @@ export async function startApp(services: Services): Promise<AppRuntime> {
   const dependencies = await loadDependencies(services);
   const { deviceStatus, storage } = dependencies.stores;
   await removeUnreferencedMedia(dependencies);
+  const syncEngine = new SyncEngine(dependencies);
 
   const disposers = [
     deviceStatus.subscribe(services),
@@ -31,15 +35,17 @@ export async function startApp(services: Services): Promise<AppRuntime> {
     watchAccount(dependencies),
     watchPurchases(dependencies),
     watchReminders(dependencies),
+    startSyncScheduler(dependencies.stores, syncEngine),
   ];
 
   async function stop(): Promise<void> {
     for (const dispose of disposers) {
       dispose();
     }
+    await syncEngine.stop();
     dependencies.queryClient.clear();
     await storage.close();
   }
 
-  return { ...dependencies, stop };
+  return { ...dependencies, syncEngine, stop };
 }

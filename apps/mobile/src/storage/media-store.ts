@@ -1,5 +1,6 @@
 import { listMediaFileNames, mediaFileNameSchema } from '@social-story/core/story/media-files.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
+import { observable, runInAction } from 'mobx';
 import { z } from 'zod';
 import type { FilePath, FileSystem } from '../platform/file-system.ts';
 
@@ -12,6 +13,7 @@ function getStoryDirectory(storyId: string): FilePath {
 /** The immutable picture and narration files of each story. */
 export class MediaStore {
   readonly #fileSystem: FileSystem;
+  readonly #downloadedPaths = observable.map<FilePath, true>();
 
   constructor(fileSystem: FileSystem) {
     this.#fileSystem = fileSystem;
@@ -27,6 +29,17 @@ export class MediaStore {
 
   async hasFile(storyId: string, fileName: string): Promise<boolean> {
     return (await this.#fileSystem.getSize(this.getPath(storyId, fileName))) !== null;
+  }
+
+  async downloadFile(storyId: string, fileName: string, url: string, signal: AbortSignal): Promise<void> {
+    const path = this.getPath(storyId, fileName);
+    await this.#fileSystem.download(url, path, { signal });
+    runInAction(() => this.#downloadedPaths.set(path, true));
+  }
+
+  /** Observable, so a view of a missing file can load it again when it arrives. */
+  isDownloadedSinceLaunch(storyId: string, fileName: string): boolean {
+    return this.#downloadedPaths.has(this.getPath(storyId, fileName));
   }
 
   /** Copies the files that `copy` references. A file that the source lacks stays missing. */

@@ -10,7 +10,6 @@ const accountStateSchema = z.object({
   isEnabled: z.boolean().nullable().default(null),
   /** `isEnabled` has yet to be recorded in `Account.syncEnabled`. */
   isSwitchUnsent: z.boolean().default(false),
-  lastSyncedAt: z.iso.datetime().nullable().default(null),
 });
 type AccountState = z.infer<typeof accountStateSchema>;
 const INITIAL_ACCOUNT_STATE = accountStateSchema.parse({});
@@ -45,19 +44,21 @@ export class SyncStore {
   readonly pendingInviteCode: PersistedValue<string | null>;
 
   readonly #accountStates: PersistedMap<AccountState>;
+  readonly #lastSyncTimes: PersistedMap<string>;
   readonly #tombstones: PersistedMap<Tombstone>;
   readonly #notices: PersistedMap<SyncNotice>;
 
   constructor(storage: RecordStorage) {
     this.pendingInviteCode = new PersistedValue(storage, 'pending-invite-code', z.string().nullable(), null);
     this.#accountStates = new PersistedMap(storage, 'sync-account/', accountStateSchema);
+    this.#lastSyncTimes = new PersistedMap(storage, 'sync-time/', z.iso.datetime());
     this.#tombstones = new PersistedMap(storage, 'sync-tombstone/', tombstoneSchema);
     this.#notices = new PersistedMap(storage, 'sync-notice/', noticeSchema);
     makeObservable(this, { typedSentence: observableRef, setTypedSentence: action });
   }
 
   async load(): Promise<void> {
-    const stores = [this.pendingInviteCode, this.#accountStates, this.#tombstones, this.#notices];
+    const stores = [this.pendingInviteCode, this.#accountStates, this.#lastSyncTimes, this.#tombstones, this.#notices];
     await Promise.all(stores.map((store) => store.load()));
   }
 
@@ -69,13 +70,26 @@ export class SyncStore {
     return this.#accountStates.get(accountId) ?? INITIAL_ACCOUNT_STATE;
   }
 
+  setSwitch(accountId: string, isEnabled: boolean): void {
+    this.updateAccountState(accountId, { isEnabled, isSwitchUnsent: true });
+  }
+
   updateAccountState(accountId: string, changes: Partial<AccountState>): void {
     this.#accountStates.set(accountId, { ...this.getAccountState(accountId), ...changes });
   }
 
-  /** Removes the switch and the notices. Tombstones are kept for the account's next session. */
+  findLastSyncTime(accountId: string): string | undefined {
+    return this.#lastSyncTimes.get(accountId);
+  }
+
+  setLastSyncTime(accountId: string, syncedAt: string): void {
+    this.#lastSyncTimes.set(accountId, syncedAt);
+  }
+
+  /** Tombstones are kept for the account's next session. */
   clearAccountState(accountId: string): void {
     this.#accountStates.delete(accountId);
+    this.#lastSyncTimes.delete(accountId);
     for (const notice of this.listNotices(accountId)) {
       this.removeNotice(notice);
     }
