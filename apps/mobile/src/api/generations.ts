@@ -5,9 +5,9 @@ import { hasErrorCode } from './api-error.ts';
 
 const POLL_INTERVAL_MS = 1500;
 /** Longer than the server's own deadlines, so that its verdict arrives first. */
-const GENERATION_TIMEOUT_MS = 100_000;
+export const GENERATION_TIMEOUT_MS = 100_000;
 
-interface GenerationRequest {
+export interface GenerationRequest {
   path: '/draft' | '/picture';
   body: unknown;
   idempotencyKey: string;

@@ -1,10 +1,10 @@
-import { draftSchema, type Draft } from '@social-story/core/drafts/draft-schema.ts';
+import { draftSchema } from '@social-story/core/drafts/draft-schema.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
 import { isEqual } from 'es-toolkit';
 import { ApiError } from '../api/api-error.ts';
-import { cancelGeneration, deleteGenerationResult, isUnchargedFailure, requestGeneration } from '../api/generations.ts';
+import { cancelGeneration } from '../api/generations.ts';
 import type { NewStoryForm, PendingDraft } from '../storage/new-story-form.ts';
-import { refreshAccount } from './account.ts';
+import { completeGeneration } from './complete-generation.ts';
 import { createStoryFromDraft } from './create-story-from-draft.ts';
 import type { Dependencies } from './dependencies.ts';
 import { buildDraftRequest } from './draft-request.ts';
@@ -14,40 +14,21 @@ export function findPendingDraft({ stores }: Dependencies): PendingDraft | undef
   return account ? stores.pendingDrafts.get(account.id) : undefined;
 }
 
-async function fetchDraft(dependencies: Dependencies, pending: PendingDraft, signal?: AbortSignal): Promise<Draft> {
-  const { idempotencyKey, accountId, form } = pending;
-  try {
-    const body = buildDraftRequest(form);
-    return await requestGeneration(dependencies.api, { path: '/draft', body, idempotencyKey, signal }, draftSchema);
-  } catch (error) {
-    if (isUnchargedFailure(error)) {
-      dependencies.stores.pendingDrafts.delete(accountId);
-    }
-    throw error;
-  } finally {
-    void refreshAccount(dependencies);
-  }
-}
-
 /** Sends `pending` and saves its result as a story. Repeating it uses no second credit and adds no second story. */
-export async function completePendingDraft(
+export function completePendingDraft(
   dependencies: Dependencies,
-  pending: PendingDraft,
+  { idempotencyKey, accountId, form }: PendingDraft,
   signal?: AbortSignal,
 ): Promise<Story> {
-  const { stores, api } = dependencies;
-  const draft = await fetchDraft(dependencies, pending, signal);
-  const storyId = pending.idempotencyKey;
-  const story =
-    stores.stories.findStory(storyId) ??
-    createStoryFromDraft(dependencies, { storyId, form: pending.form, writer: 'cloud', draft });
-  // The server's copy and its key are kept until the story is on disk.
-  if (await stores.storage.flush()) {
-    stores.pendingDrafts.delete(pending.accountId);
-    await stores.storage.flush();
-    void deleteGenerationResult(api, pending.idempotencyKey);
-  }
-  return story;
+  const { stories, pendingDrafts } = dependencies.stores;
+  const storyId = idempotencyKey;
+  return completeGeneration(dependencies, {
+    request: { path: '/draft', body: buildDraftRequest(form), idempotencyKey, signal },
+    resultSchema: draftSchema,
+    saveResult: (draft) =>
+      stories.findStory(storyId) ?? createStoryFromDraft(dependencies, { storyId, form, writer: 'cloud', draft }),
+    removePendingRecord: () => pendingDrafts.delete(accountId),
+  });
 }
 
 /** Cancels the pending draft. If it had already finished and used its credit, resolves to its story. */

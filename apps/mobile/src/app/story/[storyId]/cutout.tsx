@@ -1,0 +1,1 @@
+export { CutoutScreen as default } from '../../../features/cutout/cutout-screen.tsx';

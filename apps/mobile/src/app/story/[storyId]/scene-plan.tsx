@@ -1,0 +1,1 @@
+export { ScenePlanScreen as default } from '../../../features/scene-plan/scene-plan-screen.tsx';
