@@ -28,16 +28,16 @@ test('sends a sign-in code over SMTP to its inbox', async () => {
   expect(response.status).toBe(200);
 });
 
-test('lets a page of another origin read a response, also an error', async () => {
-  const server = await startAcceptanceServer();
+test('lets a page of another origin read an error and embed a public response', async () => {
+  const client = new TestClient(await startAcceptanceServer());
+  const origin = 'http://localhost:8081';
 
-  const response = await new TestClient(server).get('/account', { origin: 'http://localhost:8081' });
+  const responses = [await client.get('/account', { origin }), await client.get('/health', { origin })];
 
-  expect(Object.fromEntries(response.headers)).toMatchObject({
-    'access-control-allow-origin': '*',
-    'access-control-expose-headers': 'ETag, Retry-After',
-    'cross-origin-resource-policy': 'cross-origin',
-  });
+  expect(responses.map(({ headers }) => Object.fromEntries(headers))).toMatchObject([
+    { 'access-control-allow-origin': '*', 'access-control-expose-headers': 'ETag, Retry-After' },
+    { 'cross-origin-resource-policy': 'cross-origin' },
+  ]);
 });
 
 test('exits when its parent disconnects', async () => {

@@ -13,14 +13,18 @@ import { createDeviceClient, createSignedInClient, type TestClient, type TestRes
 
 const SEED = 20_270_104;
 
-const hostileValue = fc.oneof(
-  {
-    weight: 3,
-    arbitrary: fc.constantFrom('abc\0def', 'abc\ud800def', '\udc00abc', "abc'); --", ' ', '', 'a'.repeat(30_000)),
-  },
-  { weight: 1, arbitrary: fc.constantFrom(undefined, null, -1, 1e308, 2 ** 53, true, [], {}) },
-  { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 2 }) },
-);
+const HOSTILE_VALUES = [
+  'abc\0def',
+  'abc\ud800def',
+  "abc'); --",
+  '',
+  'a'.repeat(30_000),
+  undefined,
+  null,
+  1e308,
+  [],
+  {},
+];
 
 const hostileUrlPart = fc.constantFrom(
   '%00',
@@ -42,19 +46,25 @@ const MALFORMED_BODIES = [
   '['.repeat(20_000) + ']'.repeat(20_000),
 ].map((text) => Buffer.from(text, 'latin1'));
 
-/** Copies of `value` in which one part, at any depth, is replaced by a hostile value. */
-function mutateValue(value: unknown): fc.Arbitrary<unknown> {
+/** Returns a copy of a body with one part replaced. */
+type PartReplacer = (replacement: unknown) => unknown;
+
+/** One replacer for `value` itself, and one for each part of it at any depth. */
+function listPartReplacers(value: unknown): PartReplacer[] {
+  const replacers: PartReplacer[] = [(replacement) => replacement];
   if (typeof value !== 'object' || value === null) {
-    return hostileValue;
+    return replacers;
   }
-  const mutations = Object.entries(value).map(([key, child]) => ({
-    // Larger parts hold more fields.
-    weight: JSON.stringify(child).split(',').length * 2,
-    arbitrary: mutateValue(child).map((mutated) =>
-      Array.isArray(value) ? value.with(Number(key), mutated) : { ...value, [key]: mutated },
-    ),
-  }));
-  return fc.oneof(hostileValue, ...mutations);
+  for (const [key, child] of Object.entries(value)) {
+    for (const replaceInChild of listPartReplacers(child)) {
+      replacers.push((replacement) =>
+        Array.isArray(value)
+          ? value.with(Number(key), replaceInChild(replacement))
+          : { ...value, [key]: replaceInChild(replacement) },
+      );
+    }
+  }
+  return replacers;
 }
 
 interface ValidRequest {
@@ -121,10 +131,17 @@ test('no route responds 500 to a body with a hostile value', async () => {
   await checkEveryRoute(async (route, { client, url, body }) => {
     expect(body !== undefined, `${route.name} has an example body`).toBe(route.hasBody);
     if (route.hasBody) {
-      const property = fc.property(mutateValue(body), async (mutatedBody) => {
+      const replacers = listPartReplacers(body);
+      const examples = replacers.flatMap((replacePart) =>
+        HOSTILE_VALUES.map((value): [unknown] => [replacePart(value)]),
+      );
+      const randomBody = fc
+        .tuple(fc.constantFrom(...replacers), fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }))
+        .map(([replacePart, value]) => replacePart(value));
+      const property = fc.property(randomBody, async (mutatedBody) => {
         expectNoServerError(route, await client.request(route.method, url, mutatedBody));
       });
-      await fc.assert(property, { seed: SEED, numRuns: Math.max(30, Math.ceil(JSON.stringify(body).length / 4)) });
+      await fc.assert(property, { seed: SEED, examples, numRuns: examples.length + 20 });
     }
   });
 });

@@ -1,8 +1,11 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { createDatabaseIfMissing, getDatabaseUrl } from '@social-story/dev-server/databases.ts';
 import { createFakeReceipt } from '@social-story/dev-server/fake-receipt.ts';
 import { connectDatabase, migrateDatabase } from '@social-story/server/db/connect-database.ts';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { dentistDraftRequest } from './generation-fixtures.ts';
+import { createCertificateChain, createIdentity } from './signed-tokens.ts';
 import { startMockServer, startUnavailableServer } from './start-mock-server.ts';
 import { startProcess, type TestProcess } from './start-process.ts';
 import { startProductionProcess, startProductionServer } from './start-production-server.ts';
@@ -73,4 +76,28 @@ test("the production server has no fake writer and does not accept the fake's re
   ];
 
   expect(responses).toMatchObject(Array(3).fill({ status: 503, body: { code: 'feature_not_configured' } }));
+});
+
+test("the production server with App Store credentials rejects the fake's receipt", async () => {
+  const storage = await openTestStorage();
+  const keyPath = join(storage.mediaDirectory, 'key.p8');
+  const certificatePath = join(storage.mediaDirectory, 'root.cer');
+  await mkdir(storage.mediaDirectory);
+  await writeFile(keyPath, createIdentity('API key').privateKey);
+  await writeFile(certificatePath, createCertificateChain().rootCertificate);
+  const server = await startProductionServer(storage, {
+    APP_STORE_BUNDLE_ID: 'com.example.stories',
+    APP_STORE_APP_ID: '123',
+    APP_STORE_ISSUER_ID: 'issuer-id',
+    APP_STORE_KEY_ID: 'key-id',
+    APP_STORE_PRIVATE_KEY_FILE: keyPath,
+    APP_STORE_ROOT_CERTIFICATE_FILES: certificatePath,
+  });
+  const client = await createDeviceClient(server);
+  const receipt = createFakeReceipt({ accountId: client.accountId, purchasedAt: new Date() });
+
+  // The receipt fails the local signature check, so the store is not contacted.
+  const response = await client.post('/purchases', { store: 'app-store', receipt });
+
+  expect(response).toMatchObject({ status: 400, body: { code: 'invalid_receipt' } });
 });

@@ -3,12 +3,13 @@ import { readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { createDatabaseIfMissing, getDatabaseUrl } from '@social-story/dev-server/databases.ts';
+import type { AppDependencies } from '@social-story/server/context.ts';
 import { connectDatabase } from '@social-story/server/db/connect-database.ts';
 import { expect, inject, onTestFinished } from 'vitest';
 
 const POOL_SIZE = 4;
 
-type Pool = Awaited<ReturnType<typeof connectDatabase>>;
+type Pool = AppDependencies['pool'];
 
 export interface TestStorage {
   databaseUrl: string;

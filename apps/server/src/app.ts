@@ -21,6 +21,7 @@ import { addGenerationRoutes, addPictureDownloadRoute } from './modules/generati
 import { addLegalRoutes } from './modules/legal/routes.ts';
 import { addMediaTransferRoutes, addMediaUrlRoutes } from './modules/media/routes.ts';
 import { addReportRoutes } from './modules/reports/routes.ts';
+import { preparePushQueries } from './modules/stories/push-queries.ts';
 import { addStoryRoutes } from './modules/stories/routes.ts';
 import { addSystemRoutes } from './modules/system/routes.ts';
 import { addTemplateRoutes } from './modules/templates/routes.ts';
@@ -31,6 +32,9 @@ declare module 'fastify' {
     context: AppContext;
   }
 }
+
+/** Long enough for the largest upload on a slow mobile connection. */
+const REQUEST_READ_TIMEOUT_MS = 300_000;
 
 /** Open to anyone, or authorized by a code or a signature. */
 const PUBLIC_ROUTES = [
@@ -60,7 +64,6 @@ const SESSION_ROUTES = [
 ];
 
 async function registerPlugins(app: FastifyInstance): Promise<void> {
-  await app.register(helmet);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, {
     openapi: {
@@ -75,7 +78,11 @@ async function registerPlugins(app: FastifyInstance): Promise<void> {
 function registerRoutes(app: FastifyInstance): void {
   // Each group has its own scope, so its hooks and body parsers apply to no other.
   for (const addRoutes of PUBLIC_ROUTES) {
-    app.register(async (scope: RouteScope) => addRoutes(scope, app.context));
+    app.register(async (scope: RouteScope) => {
+      // Helmet's headers instruct browsers, which can open no route that requires a session token.
+      await scope.register(helmet);
+      addRoutes(scope, app.context);
+    });
   }
   for (const addRoutes of SESSION_ROUTES) {
     app.register(async (scope: RouteScope) => {
@@ -92,12 +99,14 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     logger: createLoggerOptions(log),
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
-    requestTimeout: 300_000,
+    requestTimeout: REQUEST_READ_TIMEOUT_MS,
   });
 
+  const db = createDatabase(pool);
   app.decorate('context', {
     ...dependencies,
-    db: createDatabase(pool),
+    db,
+    pushQueries: preparePushQueries(db),
     logger: app.log,
     rateLimiter: new RateLimiter(pool, secretKey),
     jobQueue: await openJobQueue(pool, app.log),
@@ -111,7 +120,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     throw new ApiError('not_found', 'route not found');
   });
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
     done();
   });
   app.addHook('onResponse', logResponse);

@@ -1,3 +1,4 @@
+import { X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { StartupError } from './process/startup-error.ts';
@@ -6,12 +7,18 @@ type Environment = Record<string, string | undefined>;
 
 const MIN_SECRET_KEY_LENGTH = 32;
 
+function isAuthorityCertificate(content: Buffer): boolean {
+  try {
+    return new X509Certificate(content).ca;
+  } catch {
+    return false;
+  }
+}
+
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
-const fileSchema = z
-  .string()
-  .refine(existsSync, 'the file does not exist')
-  .transform((path) => readFileSync(path));
+const filePathSchema = z.string().refine(existsSync, 'the file does not exist');
+const fileSchema = filePathSchema.transform((path) => readFileSync(path));
 const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
@@ -50,13 +57,15 @@ const appStoreConfigSchema = z.object({
   APP_STORE_ISSUER_ID: z.string(),
   APP_STORE_KEY_ID: z.string(),
   APP_STORE_PRIVATE_KEY_FILE: fileSchema,
-  APP_STORE_ROOT_CERTIFICATE_FILES: listSchema.pipe(z.array(fileSchema)),
+  APP_STORE_ROOT_CERTIFICATE_FILES: listSchema.pipe(
+    z.array(fileSchema.refine(isAuthorityCertificate, 'expected a CA certificate')),
+  ),
 });
 export type AppStoreConfig = z.infer<typeof appStoreConfigSchema>;
 
 const playConfigSchema = z.object({
   PLAY_PACKAGE_NAME: z.string(),
-  PLAY_SERVICE_ACCOUNT_FILE: z.string().refine(existsSync, 'the file does not exist'),
+  PLAY_SERVICE_ACCOUNT_FILE: filePathSchema,
   PLAY_NOTIFICATION_ACCOUNT: z.email(),
 });
 export type PlayConfig = z.infer<typeof playConfigSchema>;

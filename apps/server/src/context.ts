@@ -9,6 +9,7 @@ import type { Mailer } from './modules/auth/mailer.ts';
 import type { ReceiptVerifier } from './modules/billing/receipt-verifier.ts';
 import type { DraftWriter, PictureMaker } from './modules/generation/providers.ts';
 import type { MediaStorage } from './modules/media/media-storage.ts';
+import type { PushQueries } from './modules/stories/push-queries.ts';
 import type { RateLimiter } from './security/rate-limiter.ts';
 
 export interface Clock {
@@ -48,6 +49,7 @@ export interface AppDependencies {
 /** The first parameter of a service function. */
 export interface AppContext extends AppDependencies {
   db: Database;
+  pushQueries: PushQueries;
   logger: FastifyBaseLogger;
   rateLimiter: RateLimiter;
   jobQueue: PgBoss;

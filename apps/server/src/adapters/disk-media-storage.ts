@@ -3,8 +3,9 @@ import { createReadStream, type Stats } from 'node:fs';
 import { link, mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+import { getErrorCode } from '../error-code.ts';
 import type { MediaStorage, StagedFile } from '../modules/media/media-storage.ts';
-import { describeCause, getErrorCode, StartupError } from '../process/startup-error.ts';
+import { describeCause, StartupError } from '../process/startup-error.ts';
 
 const STAGING_DIRECTORY = 'staging';
 

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../process/startup-error.ts';
+import { getErrorCode } from '../error-code.ts';
 
 const UNIQUE_VIOLATION_CODE = '23505';
 

@@ -55,6 +55,13 @@ const PAGE_STYLE = html`<style>
   h2 {
     line-height: 1.2;
   }
+  li {
+    margin-bottom: 0.6rem;
+  }
+  input,
+  button {
+    font-family: inherit;
+  }
   a {
     color: var(--accent);
   }

@@ -1,7 +1,7 @@
 import { createTestStory } from '@social-story/test/fakes/create-test-story.ts';
 import { createTestServer, type TestServer } from '@social-story/test/server/create-test-server.ts';
 import { dentistDraftRequest } from '@social-story/test/server/generation-fixtures.ts';
-import { getMediaUrl, putBytes } from '@social-story/test/server/media-requests.ts';
+import { getMediaUrl, putBytes, startPartialUpload } from '@social-story/test/server/media-requests.ts';
 import {
   createInvite,
   createPushEntry,
@@ -9,6 +9,8 @@ import {
   pushStory,
 } from '@social-story/test/server/sync-requests.ts';
 import { createSignedInClient, TestClient } from '@social-story/test/server/test-client.ts';
+import { listMediaFiles } from '@social-story/test/server/test-storage.ts';
+import { waitUntil } from '@social-story/test/server/wait-until.ts';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 const email = 'parent@example.com';
@@ -55,6 +57,18 @@ describe('logs no user data for', () => {
     await owner.patch('/account', { dentist: true });
 
     expect(await readLog(server)).not.toContain('dentist');
+  });
+
+  test('an interrupted or a rejected upload', async () => {
+    const { server, owner, story } = await createStoryFixture();
+    const uploadUrl = await getMediaUrl(owner, 'upload', story.id);
+    const upload = await startPartialUpload(server, uploadUrl);
+
+    upload.abortUpload();
+    await waitUntil(async () => (await listMediaFiles(server)).length === 0);
+    await putBytes(owner, uploadUrl, Buffer.from('dentist'));
+
+    expect(await readLog(server)).not.toMatch(/signature=|dentist/);
   });
 
   test('a failed query, whose error holds its parameters', async () => {

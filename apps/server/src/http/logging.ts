@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest, FastifyServerOptions, LogLevel } from 'fastify';
-import { getErrorCode } from '../process/startup-error.ts';
+import { getErrorCode } from '../error-code.ts';
 
 export interface LogOptions {
   level: LogLevel;

@@ -6,6 +6,8 @@ import { deleteExpiredGenerations } from '../modules/generation/queries.ts';
 import { removeUnusedMedia } from '../modules/media/remove-unused-media.ts';
 import { MEDIA_REMOVAL_QUEUE, type MediaRemovalJob } from './job-queue.ts';
 
+const MEDIA_REMOVAL_BATCH_SIZE = 100;
+
 async function deleteExpiredRows({ db, clock }: AppContext): Promise<void> {
   await deleteExpiredGenerations(db, clock.now());
   await deleteExpiredCredentials(db, clock.now());
@@ -19,7 +21,7 @@ export const SCHEDULED_JOBS = [
 ];
 
 export async function startMediaRemovalWorker({ jobQueue, mediaStorage }: AppContext): Promise<void> {
-  await jobQueue.work<MediaRemovalJob>(MEDIA_REMOVAL_QUEUE, async (jobs) => {
+  await jobQueue.work<MediaRemovalJob>(MEDIA_REMOVAL_QUEUE, { batchSize: MEDIA_REMOVAL_BATCH_SIZE }, async (jobs) => {
     for (const job of jobs) {
       await mediaStorage.removePath(job.data.directoryKey);
       // pg-boss retains a completed job, and directoryKey can hold the id of a deleted account.

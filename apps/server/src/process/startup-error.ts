@@ -1,11 +1,8 @@
+import { getErrorCode } from '../error-code.ts';
+
 /** A fault in the environment. `message` is one line that names the variable to set. */
 export class StartupError extends Error {
   override readonly name = 'StartupError';
-}
-
-/** The `code` of a system or PostgreSQL error, such as `EADDRINUSE`. */
-export function getErrorCode(error: unknown): string | undefined {
-  return error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : undefined;
 }
 
 export function describeCause(error: unknown): string {

@@ -71,7 +71,7 @@ export const ownTemplateListSchema = z.object({ templates: z.array(ownTemplateSc
 
 export const authorBlockRequestSchema = z.object({ templateId: idSchema });
 
-export const authorBlockSchema = z.object({
+const authorBlockSchema = z.object({
   /** Identifies the block. It differs for each account that blocks the same author. */
   id: z.uuid(),
   /** The title of the template that led to the block; null once it is no longer public. */

@@ -1,5 +1,5 @@
 import { and, eq, gt, type Placeholder, type SQL } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts.ts';
 
 /** What remains of the credits of one billing period. It outlives accounts, so a period is granted once. */

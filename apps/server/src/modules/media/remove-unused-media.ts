@@ -6,6 +6,8 @@ import { lockAccount } from '../accounts/queries.ts';
 import { getMediaKey } from './media-keys.ts';
 import { deleteUnreferencedMediaRow, listUnreferencedFiles, updateUnreferencedTimes } from './queries.ts';
 
+const STAGED_FILE_TTL_DAYS = 1;
+
 /** Unreferenced files are retained for a time, because an offline device or an undo can reference them again. */
 export async function removeUnusedMedia({ db, pool, clock, mediaStorage }: AppContext): Promise<void> {
   const now = clock.now();
@@ -18,5 +20,5 @@ export async function removeUnusedMedia({ db, pool, clock, mediaStorage }: AppCo
       }
     });
   }
-  await mediaStorage.removeStagedFiles(subDays(now, 1));
+  await mediaStorage.removeStagedFiles(subDays(now, STAGED_FILE_TTL_DAYS));
 }

@@ -62,7 +62,7 @@ describe('POST /sync/pull', () => {
     const fixture = await createStoryFixture({ answers: { ...sharedAnswers, hard: 'The noise', people: ['Mom'] } });
     const { member } = await addMember(fixture, 'editor');
 
-    expect(await pullStory(member, fixture.story.id)).toMatchObject({ story: { answers: sharedAnswers } });
+    expect(await pullStory(member, fixture.story.id)).toHaveProperty('story.answers', sharedAnswers);
   });
 
   test('knows an earlier baseVersion', async () => {

@@ -8,15 +8,10 @@ import { runTransaction } from '../../db/database.ts';
 import type { StoryRow } from '../../db/tables/stories.ts';
 import { lockOwnAccount } from '../accounts/service.ts';
 import { upsertMembership } from '../editions/queries.ts';
-import {
-  compareAndSwapStory,
-  countOwnedStories,
-  findPushTarget,
-  findStoryAccess,
-  insertStory,
-  type PushTarget,
-  type StoryAccess,
-} from './queries.ts';
+import type { PushTarget } from './push-queries.ts';
+import { countOwnedStories, findStoryAccess, insertStory, type StoryAccess } from './queries.ts';
+
+const MAX_ATTEMPT_COUNT = 3;
 
 /** `retry`: another request changed the story or its members between this one's read and its write. */
 type AttemptStatus = PushResult['status'] | 'retry';
@@ -63,7 +58,7 @@ async function updateStory(
   if (row.documentBytes > STORY_LIMITS.documentBytes) {
     return 'too_large';
   }
-  return (await compareAndSwapStory(context.db, accountId, target.version, row)) ? 'accepted' : 'retry';
+  return (await context.pushQueries.compareAndSwapStory(accountId, target.version, row)) ? 'accepted' : 'retry';
 }
 
 /** A former member may reuse the id of a story that no longer exists; its former owner may not restore it. */
@@ -107,11 +102,16 @@ function createStory(context: AppContext, accountId: string, { story, version }:
 }
 
 async function storeStory(context: AppContext, accountId: string, entry: ValidEntry): Promise<PushResult['status']> {
-  const target = await findPushTarget(context.db, accountId, entry.storyId, entry.version);
-  const status = target
-    ? await updateStory(context, accountId, entry, target)
-    : await createStory(context, accountId, entry);
-  return status === 'retry' ? storeStory(context, accountId, entry) : status;
+  for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
+    const target = await context.pushQueries.findPushTarget(accountId, entry.storyId, entry.version);
+    const status = target
+      ? await updateStory(context, accountId, entry, target)
+      : await createStory(context, accountId, entry);
+    if (status !== 'retry') {
+      return status;
+    }
+  }
+  return 'stale';
 }
 
 /** Each story is stored on its own, so one that is rejected does not affect the others. */

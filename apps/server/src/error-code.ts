@@ -1,0 +1,4 @@
+/** The `code` of a system or PostgreSQL error, such as `EADDRINUSE`. */
+export function getErrorCode(error: unknown): string | undefined {
+  return error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : undefined;
+}
