@@ -1,0 +1,1 @@
+export { ImportTextScreen as default } from '../features/import/import-text-screen.tsx';

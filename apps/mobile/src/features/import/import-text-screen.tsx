@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ParsedStoryText } from '@social-story/core/export/parse-story-text.ts';
+import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
+import { usePreventRemove } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useAppContext } from '../../app-context.ts';
+import { BottomSheet } from '../../components/bottom-sheet.tsx';
+import { ConfirmationContent } from '../../components/confirmation-content.tsx';
+import { createFieldSchema } from '../../components/field-schema.ts';
+import { useOpenCreatedStory } from '../../components/use-open-created-story.ts';
+import { createStoryFromText } from '../../use-cases/create-story-from-text.ts';
+import { TextEntryStep } from './text-entry-step.tsx';
+import { TextPreviewStep } from './text-preview-step.tsx';
+
+const detailsSchema = z.object({
+  title: createFieldSchema(STORY_LIMITS.titleLength).min(1, 'Give the story a title.'),
+  readerName: createFieldSchema(STORY_LIMITS.readerNameLength),
+});
+
+export function ImportTextScreen(): ReactNode {
+  const app = useAppContext();
+  const openCreatedStory = useOpenCreatedStory();
+  const [text, setText] = useState('');
+  const [preview, setPreview] = useState<ParsedStoryText | null>(null);
+  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
+  const [isClosing, setIsClosing] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    reset,
+    formState: { dirtyFields, isSubmitting },
+    getValues,
+  } = useForm({ defaultValues: { title: '', readerName: '' }, resolver: zodResolver(detailsSchema) });
+
+  const disablePrevention = usePreventRemove(!isClosing && text.trim() !== '', (navigation) =>
+    preview ? setPreview(null) : setBlockedNavigation(navigation),
+  );
+
+  function showPreview(parsedText: ParsedStoryText): void {
+    if (!dirtyFields.title) {
+      reset({ ...getValues(), title: parsedText.title ?? '' });
+    }
+    setPreview(parsedText);
+  }
+
+  function createStory(parsedText: ParsedStoryText, details: z.infer<typeof detailsSchema>): void {
+    const story = createStoryFromText(app, parsedText, details);
+    setIsClosing(true);
+    disablePrevention();
+    openCreatedStory(story.id);
+  }
+
+  function discardText(): void {
+    setIsClosing(true);
+    setBlockedNavigation(null);
+    blockedNavigation?.repeat();
+  }
+
+  if (preview) {
+    return (
+      <TextPreviewStep
+        pages={preview.pages}
+        control={control}
+        isCreating={isSubmitting || isClosing}
+        onEditText={() => setPreview(null)}
+        onCreate={() => handleSubmit((details) => createStory(preview, details))()}
+      />
+    );
+  }
+  return (
+    <>
+      <TextEntryStep text={text} onChangeText={setText} onPreview={showPreview} />
+      {blockedNavigation && (
+        <BottomSheet title="Discard this text?" onClose={() => setBlockedNavigation(null)}>
+          <ConfirmationContent
+            message="It isn't saved as a story yet."
+            confirmLabel="Discard"
+            onConfirm={discardText}
+            onCancel={() => setBlockedNavigation(null)}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

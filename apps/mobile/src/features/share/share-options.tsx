@@ -1,0 +1,79 @@
+import type { PrintLayout } from '@social-story/core/export/print/print-layout.ts';
+import { listReadablePages } from '@social-story/core/story/story-content.ts';
+import type { Story } from '@social-story/core/story/story-schema.ts';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useAppContext } from '../../app-context.ts';
+import { formatMissingMedia, getFileErrorMessage } from '../../components/archive-messages.ts';
+import { Banner } from '../../components/banner.tsx';
+import { Button } from '../../components/button.tsx';
+import { ListItem } from '../../components/list-item.tsx';
+import { ListSection } from '../../components/list-section.tsx';
+import { ProgressNotice } from '../../components/progress-notice.tsx';
+import { Row } from '../../components/row.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { useFileTask } from '../../components/use-file-task.ts';
+import { shareStory, type ShareTarget } from '../../use-cases/share-story.ts';
+import { PublishTemplateItem } from '../discover/publish-template-item.tsx';
+import { EditionSection } from '../editions/edition-section.tsx';
+import { LayoutPicker } from './layout-picker.tsx';
+
+export const ShareOptions = observer(function ShareOptions({ story }: { story: Story }): ReactNode {
+  const app = useAppContext();
+  const [layout, setLayout] = useState<PrintLayout>('pages');
+  const task = useFileTask(({ signal }, target: ShareTarget) => shareStory(app, story, target, signal));
+  const missingMedia = task.result ?? [];
+  const isBlank = listReadablePages(story).length === 0;
+
+  const actions = (
+    <>
+      {task.error && <Banner tone="warning" message={getFileErrorMessage(task.error)} />}
+      {missingMedia.length > 0 && (
+        <Banner tone="warning" message={`Not on this device, so left out: ${formatMissingMedia(missingMedia)}.`} />
+      )}
+      <Row gap="md" isWrapping>
+        <Button
+          label="Print"
+          icon={Printer}
+          variant="tonal"
+          isDisabled={isBlank}
+          onPress={() => task.start({ kind: 'printer', layout })}
+        />
+        <Button
+          label="Share PDF"
+          icon={Share}
+          isFlexible
+          isDisabled={isBlank}
+          onPress={() => task.start({ kind: 'pdf', layout })}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Share story"
+      footer={task.isRunning ? <ProgressNotice message="Getting it ready…" onCancel={task.cancel} /> : actions}
+    >
+      {isBlank && <Banner message="This story is empty. Write a page first, then print or send it." />}
+      <LayoutPicker story={story} value={layout} onChange={setLayout} />
+      <EditionSection story={story} />
+      {app.stores.stories.getRole(story.id) === 'owner' && (
+        <ListSection title="More ways to share">
+          <ListItem
+            title="Send a story file"
+            subtitle="With pictures and narration"
+            icon={FileUp}
+            hasChevron
+            isDisabled={isBlank || task.isRunning}
+            onPress={() => task.start({ kind: 'storyFile' })}
+          />
+          <PublishTemplateItem story={story} />
+        </ListSection>
+      )}
+    </Screen>
+  );
+});
