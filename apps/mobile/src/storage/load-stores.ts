@@ -47,7 +47,7 @@ export async function loadStores(services: Services): Promise<Stores> {
   const session = new SessionStore(storage, services);
   const persistedStores = {
     stories: new StoryStore(storage, services.clock, session),
-    sync: new SyncStore(storage),
+    sync: new SyncStore(storage, session),
     readings: new StoryItemStore(storage, 'readings/', readingSchema),
     reminders: new StoryItemStore(storage, 'reminders/', reminderSchema),
     session,

@@ -1,9 +1,10 @@
 import type { SentenceLocation } from '@social-story/core/story/edit-sentences.ts';
-import { action, makeObservable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef } from 'mobx';
 import { z } from 'zod';
 import { PersistedMap } from './persisted-map.ts';
 import { PersistedValue } from './persisted-value.ts';
 import type { RecordStorage } from './record-storage.ts';
+import type { SessionStore } from './session-store.ts';
 
 const accountStateSchema = z.object({
   /** The sync switch of this device. Null until its user has chosen. */
@@ -43,23 +44,40 @@ export class SyncStore {
   /** The code of an invitation that was opened and is not yet accepted or declined. */
   readonly pendingInviteCode: PersistedValue<string | null>;
 
+  readonly #session: SessionStore;
   readonly #accountStates: PersistedMap<AccountState>;
   readonly #lastSyncTimes: PersistedMap<string>;
   readonly #tombstones: PersistedMap<Tombstone>;
   readonly #notices: PersistedMap<SyncNotice>;
 
-  constructor(storage: RecordStorage) {
+  constructor(storage: RecordStorage, session: SessionStore) {
+    this.#session = session;
     this.pendingInviteCode = new PersistedValue(storage, 'pending-invite-code', z.string().nullable(), null);
     this.#accountStates = new PersistedMap(storage, 'sync-account/', accountStateSchema);
     this.#lastSyncTimes = new PersistedMap(storage, 'sync-time/', z.iso.datetime());
     this.#tombstones = new PersistedMap(storage, 'sync-tombstone/', tombstoneSchema);
     this.#notices = new PersistedMap(storage, 'sync-notice/', noticeSchema);
-    makeObservable(this, { typedSentence: observableRef, setTypedSentence: action });
+    makeObservable(this, {
+      typedSentence: observableRef,
+      accountId: computed,
+      isEnabled: computed,
+      setTypedSentence: action,
+    });
   }
 
   async load(): Promise<void> {
     const stores = [this.pendingInviteCode, this.#accountStates, this.#lastSyncTimes, this.#tombstones, this.#notices];
     await Promise.all(stores.map((store) => store.load()));
+  }
+
+  /** The signed-in account's id. Unlike `session.account`, it does not change each time the account is fetched. */
+  get accountId(): string | undefined {
+    return this.#session.account?.id;
+  }
+
+  /** The signed-in account's sync switch. */
+  get isEnabled(): boolean {
+    return this.accountId !== undefined && this.getAccountState(this.accountId).isEnabled === true;
   }
 
   setTypedSentence(typedSentence: SyncStore['typedSentence']): void {
@@ -95,7 +113,7 @@ export class SyncStore {
     }
   }
 
-  listTombstones(accountId: string): Tombstone[] {
+  listTombstones(accountId = this.accountId): Tombstone[] {
     return this.#tombstones.list().filter((tombstone) => tombstone.accountId === accountId);
   }
 

@@ -116,7 +116,7 @@ export class SyncEngine {
     const controller = new AbortController();
     const signal = AbortSignal.any([controller.signal, this.#stopController.signal]);
     const disposeReaction = reaction(
-      () => `${session.token} ${sync.getAccountState(accountId).isEnabled === true}`,
+      () => `${session.token} ${sync.isEnabled}`,
       () => controller.abort(),
     );
     try {
@@ -148,7 +148,9 @@ export class SyncEngine {
     if (run.errors.length > 0) {
       throw run.errors[0];
     }
-    run.stores.sync.setLastSyncTime(run.accountId, this.#dependencies.services.clock.now().toISOString());
+    if (run.stores.sync.isEnabled || run.listSyncedRecords().length > 0) {
+      run.stores.sync.setLastSyncTime(run.accountId, this.#dependencies.services.clock.now().toISOString());
+    }
   }
 
   async #syncDocuments(run: SyncRun): Promise<Manifest> {

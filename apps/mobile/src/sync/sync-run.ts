@@ -43,8 +43,7 @@ export class SyncRun {
   }
 
   shouldSync(storyId: string, isShared: boolean): boolean {
-    const { isEnabled } = this.stores.sync.getAccountState(this.accountId);
-    return isEnabled === true || isShared || this.#requestedStoryIds.has(storyId);
+    return this.stores.sync.isEnabled || isShared || this.#requestedStoryIds.has(storyId);
   }
 
   findRecord(storyId: string): LinkedRecord | undefined {

@@ -56,18 +56,11 @@ export function startSyncScheduler(stores: Stores, engine: SyncEngine): () => vo
   }
 
   const disposers = [
+    reaction(() => [stories.editCount, sync.listTombstones().length, sync.typedSentence], handleEdit, {
+      equals: compareStructural,
+    }),
     reaction(
-      () => [stories.editCount, session.account && sync.listTombstones(session.account.id).length, sync.typedSentence],
-      handleEdit,
-      { equals: compareStructural },
-    ),
-    reaction(
-      () => [
-        deviceStatus.isForeground,
-        deviceStatus.isOnline,
-        session.token,
-        session.account && sync.getAccountState(session.account.id).isEnabled,
-      ],
+      () => [deviceStatus.isForeground, deviceStatus.isOnline, session.token, sync.isEnabled],
       handleConditionChange,
       { equals: compareStructural, fireImmediately: true },
     ),

@@ -5,12 +5,11 @@ import { hasUnsentEdits, isCompleteOnServer, type StoryRecord } from '../storage
 export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
 
 /** True if the engine keeps `record` up to date under the current session and sync switch. */
-export function isSyncedRecord({ session, sync }: Stores, record: StoryRecord): boolean {
-  const accountId = session.account?.id;
-  if (accountId === undefined || (record.sync !== null && record.sync.accountId !== accountId)) {
-    return false;
+export function isSyncedRecord({ sync }: Stores, record: StoryRecord): boolean {
+  if (record.sync === null) {
+    return sync.isEnabled;
   }
-  return sync.getAccountState(accountId).isEnabled === true || record.sync?.isShared === true;
+  return record.sync.accountId === sync.accountId && (sync.isEnabled || record.sync.isShared);
 }
 
 export function getSyncState(stores: Stores, record: StoryRecord): SyncState {
@@ -25,8 +24,8 @@ export function getSyncState(stores: Stores, record: StoryRecord): SyncState {
 }
 
 export function hasUnsentChanges(stores: Stores): boolean {
-  const { session, sync, stories } = stores;
-  if (session.account && sync.listTombstones(session.account.id).length > 0) {
+  const { sync, stories } = stores;
+  if (sync.listTombstones().length > 0) {
     return true;
   }
   return stories.listRecords().some((record) => isSyncedRecord(stores, record) && hasUnsentEdits(record));

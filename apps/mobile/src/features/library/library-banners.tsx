@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
 import { formatCount } from '../../components/format-text.ts';
+import { PendingInviteBanner } from '../editions/pending-invite-banner.tsx';
 import { PendingDraftBanner } from '../new-story/pending-draft-banner.tsx';
+import { SyncBanners } from '../sync/sync-banners.tsx';
 
 export const LibraryBanners = observer(function LibraryBanners(): ReactNode {
   const { stories, session } = useAppContext().stores;
@@ -25,6 +27,8 @@ export const LibraryBanners = observer(function LibraryBanners(): ReactNode {
         />
       )}
       <PendingDraftBanner />
+      <PendingInviteBanner />
+      <SyncBanners />
     </>
   );
 });

@@ -3,6 +3,8 @@ import type { Story } from '@social-story/core/story/story-schema.ts';
 import { compact, orderBy, uniqBy } from 'es-toolkit';
 import type { Stores } from '../../storage/load-stores.ts';
 import type { Settings } from '../../storage/settings.ts';
+import type { StoryRecord } from '../../storage/story-record.ts';
+import { getSyncState, type SyncState } from '../../sync/sync-state.ts';
 
 export type LibrarySection = 'mine' | 'shared' | 'starters' | 'archived';
 
@@ -10,9 +12,13 @@ export interface LibraryEntry {
   story: Story;
   section: LibrarySection;
   lastReadAt: string | undefined;
+  /** Absent for a starter story, and for a local story while signed out, when every story is local. */
+  syncState?: SyncState;
 }
 
-export function listLibraryEntries({ stories, readings }: Pick<Stores, 'stories' | 'readings'>): LibraryEntry[] {
+export function listLibraryEntries(stores: Stores): LibraryEntry[] {
+  const { stories, readings, sync } = stores;
+
   function getSection(story: Story): LibrarySection {
     if (stories.getRole(story.id) !== 'owner') {
       return 'shared';
@@ -25,8 +31,14 @@ export function listLibraryEntries({ stories, readings }: Pick<Stores, 'stories'
     return { story, section, lastReadAt: finishTimes.sort().at(-1) };
   }
 
+  function createRecordEntry(record: StoryRecord): LibraryEntry {
+    const entry = createEntry(record.local, getSection(record.local));
+    const syncState = getSyncState(stores, record);
+    return syncState === 'local' && sync.accountId === undefined ? entry : { ...entry, syncState };
+  }
+
   return [
-    ...stories.listRecords().map(({ local }) => createEntry(local, getSection(local))),
+    ...stories.listRecords().map(createRecordEntry),
     ...STARTER_STORIES.map((story) => createEntry(story, 'starters')),
   ];
 }

@@ -13,6 +13,8 @@ import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { TabScreen } from '../../components/tab-screen.tsx';
 import { SPACING } from '../../components/theme.ts';
 import { useObservedWhileFocused } from '../../components/use-observed-while-focused.ts';
+import { SyncSummaryNote } from '../sync/sync-summary-note.tsx';
+import { useManualSync } from '../sync/use-manual-sync.ts';
 import { FirstStoryPrompt } from './first-story-prompt.tsx';
 import { LibraryBanners } from './library-banners.tsx';
 import {
@@ -39,6 +41,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const { librarySortOrder } = useAppContext().stores.settings.get();
   const router = useRouter();
   const allEntries = useObservedWhileFocused(listLibraryEntries);
+  const { isSyncing, startSync } = useManualSync();
   const [section, setSection] = useState<LibrarySection>('mine');
   const [query, setQuery] = useState('');
   const [chosenReaderName, setChosenReaderName] = useState<string | null>(null);
@@ -89,6 +92,8 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
       <StoryGrid
         entries={section === 'starters' ? matchingEntries : sortEntries(matchingEntries, librarySortOrder)}
         emptyState={renderEmptyState()}
+        refreshing={isSyncing}
+        onRefresh={startSync}
         header={
           <>
             <LibraryBanners />
@@ -97,17 +102,22 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
             {readerNames.length > 0 && (
               <ReaderFilter readerNames={readerNames} selectedName={readerName} onSelect={setChosenReaderName} />
             )}
+            <SyncSummaryNote />
           </>
         }
         footer={
-          section === 'mine' &&
-          archivedCount > 0 && (
-            <Button
-              label={`Archived stories (${archivedCount})`}
-              variant="plain"
-              onPress={() => router.push('/archive')}
-            />
-          )
+          <>
+            {section === 'shared' && (
+              <Button label="Enter an invitation code" variant="tonal" onPress={() => router.push('/invite')} />
+            )}
+            {section === 'mine' && archivedCount > 0 && (
+              <Button
+                label={`Archived stories (${archivedCount})`}
+                variant="plain"
+                onPress={() => router.push('/archive')}
+              />
+            )}
+          </>
         }
       />
       {!hasNoOwnStories && (

@@ -13,6 +13,8 @@ import { PagePicture } from '../../components/page-picture.tsx';
 import { Text } from '../../components/text.tsx';
 import { MIN_TARGET_SIZE, SPACING } from '../../components/theme.ts';
 import { Touchable } from '../../components/touchable.tsx';
+import { SyncStateBadge } from '../sync/sync-state-badge.tsx';
+import { SYNC_STATE_LABELS } from '../sync/sync-state-labels.ts';
 import type { LibraryEntry } from './library-entries.ts';
 import { useStoryMenuItems } from './use-story-menu-items.ts';
 
@@ -27,12 +29,13 @@ export function StoryCard({ entry }: { entry: LibraryEntry }): ReactNode {
   const { clock } = useAppContext().services;
   const router = useRouter();
   const menuItems = useStoryMenuItems(entry);
-  const { story } = entry;
+  const { story, syncState } = entry;
   const caption = formatCaption(entry, clock.now());
+  const label = compact([story.title, caption, syncState && SYNC_STATE_LABELS[syncState].text]).join(', ');
   const hasMenu = entry.section !== 'starters';
   return (
     <View>
-      <Touchable label={`${story.title}, ${caption}`} onPress={() => router.push(`/story/${story.id}`)}>
+      <Touchable label={label} onPress={() => router.push(`/story/${story.id}`)}>
         <PagePicture storyId={story.id} image={getCoverImage(story)} emptyIcon={BookOpen} style={styles.cover} />
         <View style={[styles.texts, hasMenu && styles.textsBesideMenu]}>
           <Text variant="calloutStrong" numberOfLines={3}>
@@ -41,6 +44,7 @@ export function StoryCard({ entry }: { entry: LibraryEntry }): ReactNode {
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
+          {syncState && <SyncStateBadge syncState={syncState} />}
         </View>
       </Touchable>
       {hasMenu && (

@@ -4,6 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Copy from 'lucide-react-native/icons/copy';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useAppContext } from '../../app-context.ts';
@@ -12,6 +13,7 @@ import type { MenuItem } from '../../components/menu-sheet.tsx';
 import { useToast } from '../../components/use-toast.ts';
 import { deleteStory } from '../../use-cases/delete-story.ts';
 import { duplicateStory } from '../../use-cases/duplicate-story.ts';
+import { getLeaveConfirmation } from '../editions/leave-confirmation.ts';
 import type { LibraryEntry } from './library-entries.ts';
 
 const LOCAL_DELETION_MESSAGE = 'Its pictures, narration and history are deleted too. This cannot be undone.';
@@ -22,7 +24,7 @@ export function useStoryMenuItems({ story, section }: LibraryEntry): (MenuItem |
   const router = useRouter();
   const showToast = useToast();
   const isOwned = section === 'mine' || section === 'archived';
-  const isSynced = story.ownerId !== null;
+  const isSynced = story.ownerId === app.stores.sync.accountId;
 
   function showError(error: unknown): void {
     showToast({ tone: 'warning', message: getErrorMessage(error) });
@@ -55,6 +57,13 @@ export function useStoryMenuItems({ story, section }: LibraryEntry): (MenuItem |
         message: isSynced ? SYNCED_DELETION_MESSAGE : LOCAL_DELETION_MESSAGE,
         confirmLabel: 'Delete story',
       },
+      onPress: () => void deleteStory(app, story.id).catch(showError),
+    },
+    section === 'shared' && {
+      title: 'Leave',
+      icon: LogOut,
+      color: 'danger',
+      confirmation: getLeaveConfirmation(story),
       onPress: () => void deleteStory(app, story.id).catch(showError),
     },
   ];

@@ -6,6 +6,7 @@ import {
   movePage,
 } from '@social-story/core/story/edit-pages.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
+import { editOrdinaryPages } from '@social-story/core/sync/conflicts.ts';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -35,7 +36,7 @@ export function PageMenu({
 
   function editPages(edit: (story: Story, pageIndex: number) => Story): void {
     sentenceEditor.setFocus(null);
-    storyEditor.applyEdit((story) => edit(story, getPageIndex(story, pageId)));
+    storyEditor.applyEdit((current) => editOrdinaryPages(current, (story) => edit(story, getPageIndex(story, pageId))));
   }
 
   function addPageBelow(): void {
@@ -47,7 +48,8 @@ export function PageMenu({
   }
 
   function deleteThisPage(): void {
-    editPages((story) => deletePage(story, pageId));
+    sentenceEditor.setFocus(null);
+    storyEditor.applyEdit((story) => deletePage(story, pageId));
     showUndoToast(storyEditor.storyId, `Page ${pageNumber} deleted`);
   }
 

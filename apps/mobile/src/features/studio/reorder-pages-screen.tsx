@@ -1,5 +1,6 @@
 import { movePage } from '@social-story/core/story/edit-pages.ts';
-import { listSentenceTexts } from '@social-story/core/story/story-content.ts';
+import { listOrdinaryPages, listSentenceTexts } from '@social-story/core/story/story-content.ts';
+import { editOrdinaryPages } from '@social-story/core/sync/conflicts.ts';
 import { Stack } from 'expo-router';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Hand from 'lucide-react-native/icons/hand';
@@ -34,7 +35,9 @@ export const ReorderPagesScreen = observer(function ReorderPagesScreen(): ReactN
   const storyId = story.id;
 
   function movePageTo(pageId: string, targetIndex: number): void {
-    stories.editStory(storyId, (current) => movePage(current, pageId, targetIndex));
+    stories.editStory(storyId, (current) =>
+      editOrdinaryPages(current, (ordinary) => movePage(ordinary, pageId, targetIndex)),
+    );
   }
 
   return (
@@ -43,7 +46,7 @@ export const ReorderPagesScreen = observer(function ReorderPagesScreen(): ReactN
       <Animated.ScrollView ref={scrollView} contentContainerStyle={styles.content}>
         <Note icon={Hand} text="Hold a page, then drag it." />
         <Sortable.Grid
-          data={story.pages}
+          data={listOrdinaryPages(story)}
           rowGap={SPACING.sm}
           scrollableRef={scrollView}
           activeItemScale={1.03}

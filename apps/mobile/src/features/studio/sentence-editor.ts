@@ -16,6 +16,7 @@ import {
 import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
 import type { Sentence, SentenceType } from '@social-story/core/story/page-schema.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
+import { editOrdinaryPages } from '@social-story/core/sync/conflicts.ts';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { EditorDependencies, StoryEditor } from './story-editor.ts';
 
@@ -55,6 +56,7 @@ export class SentenceEditor {
     }
     this.#typingGroupKey = undefined;
     this.focus = location;
+    this.#dependencies.stores.sync.setTypedSentence(null);
   }
 
   /** A line break, typed or pasted, starts the next sentence. So does text past the length limit. */
@@ -63,6 +65,7 @@ export class SentenceEditor {
     if (!text.includes('\n') && text.length <= STORY_LIMITS.sentenceLength) {
       this.#typingGroupKey ??= createUuid();
       this.#editFocused((story, focus) => setSentenceText(story, focus, text), this.#typingGroupKey);
+      this.#markFocusedAsTyped();
       return;
     }
     const texts = this.#splitText(text);
@@ -97,7 +100,9 @@ export class SentenceEditor {
   }
 
   moveFocused(offset: -1 | 1): void {
-    this.#editFocused((story, focus) => this.#moveFocus(moveSentence(story, focus, offset)));
+    this.#editFocused((current, focus) =>
+      editOrdinaryPages(current, (story) => this.#moveFocus(moveSentence(story, focus, offset))),
+    );
   }
 
   /** The focus moves to the previous sentence of the page, if there is one. */
@@ -121,7 +126,15 @@ export class SentenceEditor {
 
   #moveFocus({ story, location }: LocatedEdit): Story {
     this.focus = location;
+    this.#markFocusedAsTyped();
     return story;
+  }
+
+  /** Until the focus leaves the sentence, sync postpones a pull that would change it. */
+  #markFocusedAsTyped(): void {
+    this.#dependencies.stores.sync.setTypedSentence(
+      this.focus && { ...this.focus, storyId: this.#storyEditor.storyId },
+    );
   }
 
   /** Trims the sentence, splits it if it holds several, and removes it if it is blank. */
