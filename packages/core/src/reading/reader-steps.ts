@@ -13,7 +13,7 @@ export interface ReaderStep {
   position: { number: number; count: number };
 }
 
-const QUESTION_IMAGE: PageImage = { source: 'symbol', symbolIds: ['thought-balloon'], tint: 'sky' };
+const QUESTION_IMAGE: PageImage = { source: 'symbol', symbolIds: ['light-bulb'], tint: 'lilac' };
 const FIND_IMAGE: PageImage = { source: 'symbol', symbolIds: ['magnifying-glass-tilted-left'], tint: 'butter' };
 
 function getActivityImage({ page, activity }: PageActivity): PageImage | null {

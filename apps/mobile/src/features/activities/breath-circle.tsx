@@ -47,7 +47,7 @@ export const BreathCircle = observer(function BreathCircle({ guide, style }: Bre
         ]}
       />
       {isMotionReduced && state ? (
-        <Text variant="display" color="accent">
+        <Text variant="display" color="accent" allowFontScaling={false} style={styles.count}>
           {state.phaseSecond}
         </Text>
       ) : (
@@ -60,5 +60,6 @@ export const BreathCircle = observer(function BreathCircle({ guide, style }: Bre
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
   circle: { position: 'absolute', borderRadius: RADII.round },
+  count: { fontSize: 72, lineHeight: 84 },
   outerCircle: { opacity: 0.45 },
 });

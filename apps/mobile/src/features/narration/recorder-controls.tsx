@@ -6,6 +6,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/row.tsx';
+import { SPACING } from '../../components/theme.ts';
 import { useToast } from '../../components/use-toast.ts';
 import { useUndoToast } from '../../components/use-undo-toast.ts';
 import { CaptionedButton } from './captioned-button.tsx';
@@ -56,4 +57,6 @@ export const RecorderControls = observer(function RecorderControls({
   );
 });
 
-const styles = StyleSheet.create({ row: { width: '100%', maxWidth: 320, alignSelf: 'center', alignItems: 'stretch' } });
+const styles = StyleSheet.create({
+  row: { width: '100%', maxWidth: 320, alignSelf: 'center', alignItems: 'stretch', marginBottom: SPACING.md },
+});

@@ -1,10 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Square from 'lucide-react-native/icons/square';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -14,10 +14,10 @@ import { IconButton } from '../../components/icon-button.tsx';
 import type { IconSource } from '../../components/icon.tsx';
 import { Row } from '../../components/row.tsx';
 import { useIsLargeText } from '../../components/use-is-large-text.ts';
-import { useIsSmallWindow } from '../../components/use-is-small-window.ts';
 import type { BreathGuide } from '../activities/breath-guide.ts';
 import type { ReaderSession } from './reader-session.ts';
 import { TurnButton } from './turn-button.tsx';
+import { useIsSmallWindow } from './use-is-small-window.ts';
 
 interface StepAction {
   label: string;
@@ -48,7 +48,7 @@ function getStepAction(session: ReaderSession): StepAction | null {
     return getBreathAction(session, session.currentStep.breathGuide);
   }
   if (session.playback.isPlaying) {
-    return { label: 'Listening', icon: Square, onPress: () => session.playback.stop() };
+    return { label: 'Listening', icon: CircleStop, onPress: () => session.playback.stop() };
   }
   return session.canPlayAudio ? { label: 'Listen', icon: Volume, onPress: () => session.playAudio() } : null;
 }

@@ -55,7 +55,11 @@ export class ReaderSession {
   get canPlayAudio(): boolean {
     const { isReadAloudEnabled } = this.#dependencies.stores.readerSettings.get();
     const step = this.currentStep;
-    return step !== undefined && (step.narration !== null || (isReadAloudEnabled && step.lines.length > 0));
+    // A breath guide in progress shows its own instructions in place of `step.lines`.
+    if (!step || step.breathGuide?.state) {
+      return false;
+    }
+    return step.narration !== null || (isReadAloudEnabled && step.lines.length > 0);
   }
 
   /** Call when the Reader gains focus, and call the result when it loses focus. */

@@ -24,7 +24,7 @@ export const StepView = observer(function StepView({ session, step, isMotionRedu
   const { story, playback } = session;
   const isCurrent = step === session.currentStep;
   const lines = listStepLines(step, story.language, isMotionReduced);
-  const isAutoPlayed = isAutoPlayEnabled && session.canPlayAudio && !step.breathGuide?.state;
+  const isAutoPlayed = isAutoPlayEnabled && session.canPlayAudio;
   useAnnouncement(isCurrent && !isAutoPlayed ? lines.join(' ') : undefined);
 
   function renderPicture(): ReactNode {
@@ -34,6 +34,8 @@ export const StepView = observer(function StepView({ session, step, isMotionRedu
     return step.image && <PagePicture storyId={story.id} image={step.image} style={styles.picture} />;
   }
 
+  const wordRange = isCurrent ? playback.wordRange : null;
+  const text = <StoryText lines={lines} language={story.language} fontSize={fontSize} wordRange={wordRange} />;
   return (
     <Animated.View
       testID="reader-step"
@@ -49,14 +51,12 @@ export const StepView = observer(function StepView({ session, step, isMotionRedu
         },
       ]}
     >
-      <StepLayout picture={renderPicture()} isCurrent={isCurrent}>
-        <StoryText
-          lines={lines}
-          language={story.language}
-          fontSize={fontSize}
-          wordRange={isCurrent ? playback.wordRange : null}
-        />
-      </StepLayout>
+      <StepLayout
+        picture={renderPicture()}
+        text={lines.length > 0 ? text : null}
+        isCurrent={isCurrent}
+        isMotionReduced={isMotionReduced}
+      />
     </Animated.View>
   );
 });

@@ -4,7 +4,7 @@ import { Icon, type IconSource } from '../../components/icon.tsx';
 import { RADII } from '../../components/theme.ts';
 import { Touchable } from '../../components/touchable.tsx';
 import { useColors } from '../../components/use-colors.ts';
-import { useIsSmallWindow } from '../../components/use-is-small-window.ts';
+import { useIsSmallWindow } from './use-is-small-window.ts';
 
 interface TurnButtonProps {
   label: string;
