@@ -44,10 +44,15 @@ export const CutoutSteps = observer(function CutoutSteps({
     }
   });
 
-  function returnToStudio(): void {
+  function closeEditor(): void {
     setIsClosing(true);
     disablePrevention();
-    router.dismissTo(`/story/${story.id}`);
+    if (router.canDismiss()) {
+      // This screen and the Picture screen below it.
+      router.dismiss(2);
+    } else {
+      router.replace('/');
+    }
   }
 
   function discardOutline(): void {
@@ -67,7 +72,7 @@ export const CutoutSteps = observer(function CutoutSteps({
           isGeneratingBackground={isGeneratingBackground}
           setIsGeneratingBackground={setIsGeneratingBackground}
           onEditOutline={reusedCutoutId ? undefined : () => setCutout(null)}
-          onSaved={returnToStudio}
+          onSaved={closeEditor}
         />
       ) : (
         <TraceStep editor={traceEditor} onNext={() => setCutout({ image: renderCutout(traceEditor), fileId: null })} />

@@ -22,11 +22,10 @@ export function PendingPhotoHandler(): ReactNode {
       }
       const { target, file } = pick;
       router.navigate(`/story/${target.storyId}`);
-      router.push(
-        target.purpose === 'cutout'
-          ? getCutoutRoute(target, 'photoId', file.id)
-          : `/story/${target.storyId}/picture?pageId=${target.pageId}`,
-      );
+      router.push(`/story/${target.storyId}/picture?pageId=${target.pageId}`);
+      if (target.purpose === 'cutout') {
+        router.push(getCutoutRoute(target, 'photoId', file.id));
+      }
     }
 
     resumePick().catch(() => showToast({ tone: 'warning', message: PHOTO_FAILURE_MESSAGE }));

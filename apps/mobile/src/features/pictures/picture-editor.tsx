@@ -1,7 +1,7 @@
 import { buildPicturePrompt } from '@social-story/core/pictures/build-picture-prompt.ts';
 import { getPageIndex } from '@social-story/core/story/edit-pages.ts';
 import type { PageImage, SymbolImage } from '@social-story/core/story/page-schema.ts';
-import { useRouter } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -10,6 +10,7 @@ import { Button } from '../../components/button.tsx';
 import { Note } from '../../components/note.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { SegmentedControl } from '../../components/segmented-control.tsx';
+import { useGoBack } from '../../components/use-go-back.ts';
 import { useSymbolCatalog } from '../../components/use-symbol-catalog.ts';
 import { useUndoToast } from '../../components/use-undo-toast.ts';
 import { findPendingPicture } from '../../use-cases/generate-picture.ts';
@@ -39,7 +40,8 @@ const SEARCH_CARET_MARGIN = 170;
 export function PictureEditor({ story, page }: StoryPage): ReactNode {
   const app = useAppContext();
   const catalog = useSymbolCatalog();
-  const router = useRouter();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
   const showUndoToast = useUndoToast();
   const target = { storyId: story.id, pageId: page.id };
   const [source, setSource] = useState<PictureSource>(() =>
@@ -53,10 +55,14 @@ export function PictureEditor({ story, page }: StoryPage): ReactNode {
   const prompt = buildPicturePrompt(story, page);
 
   function confirmPicture(): void {
+    // A second tap, while the screen closes, would close Studio too.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (shownImage !== page.image) {
       setPageImage(app, target, shownImage);
     }
-    router.dismissTo(`/story/${story.id}`);
+    goBack();
   }
 
   function removePicture(): void {

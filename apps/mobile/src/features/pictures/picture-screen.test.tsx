@@ -1,9 +1,9 @@
 import { deletePage } from '@social-story/core/story/edit-pages.ts';
 import { openPictureTab } from '@social-story/test/app/picture-actions.ts';
 import { renderStudio } from '@social-story/test/app/render-studio.ts';
-import { pressButton, setSwitch } from '@social-story/test/app/user-actions.ts';
+import { pressButton } from '@social-story/test/app/user-actions.ts';
 import { createTestPage, testEditContext } from '@social-story/test/fakes/create-test-story.ts';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const image = { source: 'photo', id: testEditContext.createUuid(), width: 4, height: 3 } as const;
 const page = createTestPage(['This is my school.'], { image });
@@ -26,7 +26,7 @@ test.each([
 });
 
 test('cropping can be turned off', async () => {
-  await setSwitch('Crop the photo first', false);
+  await fireEvent(screen.getByLabelText('Crop the photo first'), 'valueChange', false);
 
   await pressButton('Choose a photo');
   await screen.findByText('Picture changed');

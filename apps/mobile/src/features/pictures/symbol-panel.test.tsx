@@ -1,6 +1,7 @@
+import { STARTER_STORIES } from '@social-story/core/starters/starter-stories.ts';
 import type { PageImage } from '@social-story/core/story/page-schema.ts';
 import { openPictureTab } from '@social-story/test/app/picture-actions.ts';
-import { launchApp } from '@social-story/test/app/render-app.tsx';
+import { launchApp, renderApp } from '@social-story/test/app/render-app.tsx';
 import { renderStudio } from '@social-story/test/app/render-studio.ts';
 import { fillField, navigateBack, pressButton, pressControl } from '@social-story/test/app/user-actions.ts';
 import { createTestPage } from '@social-story/test/fakes/create-test-story.ts';
@@ -77,6 +78,16 @@ test('going back keeps the earlier symbols', async () => {
   await navigateBack();
 
   expect(getPageImage()).toMatchObject({ symbolIds: ['tooth'] });
+});
+
+test('Studio can undo the first picture change to a starter story', async () => {
+  await renderApp({ url: `/story/${STARTER_STORIES[0]?.id}` });
+  await openPictureTab('Symbols');
+
+  await chooseColor('Lilac');
+  await pressButton('Use this picture');
+
+  expect(await screen.findByRole('button', { name: 'Undo last change' })).toBeEnabled();
 });
 
 test('the tint can be changed', async () => {
