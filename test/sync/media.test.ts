@@ -1,10 +1,8 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { MediaProgress } from '@social-story/mobile/sync/sync-status.ts';
 import { deleteStory } from '@social-story/mobile/use-cases/delete-story.ts';
 import { range } from 'es-toolkit';
-import { reaction } from 'mobx';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { dropNextResponse, interceptNextRequest } from '../app/intercept-request.ts';
 import { createJpegBytes } from '../server/media-requests.ts';
 import { createOwnDevices } from './sync-fixtures.ts';
@@ -113,17 +111,11 @@ test('a story that is deleted during a download leaves no file', async () => {
 test('progress is reported during a transfer', async () => {
   const { phone } = await createOwnDevices();
   await addStoryWithSixPhotos(phone);
-  const reports: (MediaProgress | null)[] = [];
-  onTestFinished(
-    reaction(
-      () => phone.engine.status.mediaProgress,
-      (progress) => reports.push(progress),
-    ),
-  );
+  const setMediaProgress = vi.spyOn(phone.engine.status, 'setMediaProgress');
 
   await syncDevices(phone);
 
-  expect(reports).toEqual([
+  expect(setMediaProgress.mock.calls.flat()).toEqual([
     { direction: 'upload', completedCount: 0, totalCount: 6 },
     { direction: 'upload', completedCount: 4, totalCount: 6 },
     null,

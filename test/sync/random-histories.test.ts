@@ -1,7 +1,7 @@
-import { deletePage, insertPages, movePage, updatePage } from '@social-story/core/story/edit-pages.ts';
+import { insertPages, movePage, updatePage } from '@social-story/core/story/edit-pages.ts';
 import { setSentenceText } from '@social-story/core/story/edit-sentences.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
-import { hasConflicts, resolveConflict } from '@social-story/core/sync/conflicts.ts';
+import { deletePageKeepingCopies, hasConflicts, resolveConflict } from '@social-story/core/sync/conflicts.ts';
 import { difference } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -47,15 +47,21 @@ const stepArbitrary = fc.oneof(
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Each edit writes a text that no other edit writes. */
-function listEditTexts(story: Story): string[] {
-  return JSON.stringify(story.pages).match(/edit-\d+/g) ?? [];
+function listEditTexts(value: unknown): string[] {
+  return JSON.stringify(value).match(/edit-\d+/g) ?? [];
+}
+
+/** One text can be both on a page and on its conflict copy. */
+function listOccurrences(story: Story): string[] {
+  return story.pages.flatMap((page) => listEditTexts(page).map((text) => `${page.id} ${text}`));
 }
 
 class History {
   readonly writtenTexts: string[] = [];
-  /** The texts that a user replaced or deleted while they were on the user's device. */
+  /** The texts that users saw and then replaced or deleted, on every page that had them. */
   readonly overwrittenTexts: string[] = [];
 
+  readonly #removedOccurrences: string[] = [];
   readonly #server: TestServer;
   readonly #storyId: string;
   #restoreServer: (() => Promise<void>) | undefined;
@@ -103,7 +109,7 @@ class History {
       case 'activity':
         return updatePage(story, page.id, { activity: { type: 'question', prompt: this.#createText() } });
       case 'deletePage':
-        return deletePage(story, page.id);
+        return deletePageKeepingCopies(story, page.id);
       case 'movePage':
         return movePage(story, page.id, targetIndex % story.pages.length);
       case 'resolveConflict': {
@@ -116,9 +122,12 @@ class History {
   }
 
   async #runEdit(device: TestDevice, edit: Edit): Promise<void> {
-    const previousTexts = listEditTexts(device.getStory(this.#storyId));
+    const previousOccurrences = listOccurrences(device.getStory(this.#storyId));
     device.stores.stories.editStory(this.#storyId, (story) => this.#applyEdit(story, edit));
-    this.overwrittenTexts.push(...difference(previousTexts, listEditTexts(device.getStory(this.#storyId))));
+    const occurrences = listOccurrences(device.getStory(this.#storyId));
+    this.#removedOccurrences.push(...difference(previousOccurrences, occurrences));
+    const keptTexts = listEditTexts(difference(occurrences, this.#removedOccurrences));
+    this.overwrittenTexts.push(...difference(listEditTexts(previousOccurrences), keptTexts));
     await device.stores.storage.flush();
   }
 

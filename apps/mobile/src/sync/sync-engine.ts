@@ -130,6 +130,8 @@ export class SyncEngine {
       }
     } finally {
       disposeReaction();
+      // Removes the listener that `AbortSignal.any` added to the stop signal.
+      controller.abort();
     }
   }
 

@@ -1,7 +1,19 @@
-import { createTestPage, createTestStory, listPageTexts } from '@social-story/test/fakes/create-test-story.ts';
+import {
+  createTestPage,
+  createTestStory,
+  listPageTexts,
+  testEditContext,
+} from '@social-story/test/fakes/create-test-story.ts';
 import { expect, test } from 'vitest';
 import { deletePage, movePage } from '../story/edit-pages.ts';
-import { editOrdinaryPages, hasConflicts, listConflictCopies, resolveConflict } from './conflicts.ts';
+import {
+  deletePageKeepingCopies,
+  editOrdinaryPages,
+  hasConflicts,
+  listConflictCopies,
+  resolveConflict,
+} from './conflicts.ts';
+import { mergeStory } from './merge-story.ts';
 
 const winner = createTestPage(['Winner']);
 const copy = createTestPage(['Copy'], { conflictOfPageId: winner.id });
@@ -34,6 +46,15 @@ test('a copy of a resolved copy stays in conflict with the winner', () => {
   const resolved = resolveConflict({ ...story, pages: [winner, copy, secondCopy] }, ids, 'winner');
 
   expect(listConflictCopies(resolved, winner.id)).toMatchObject([{ id: secondCopy.id }]);
+});
+
+test.each([
+  ['chooses the copy', resolveConflict(story, ids, 'copy')],
+  ['deletes the winner', deletePageKeepingCopies(story, winner.id)],
+])('a page remains if one device %s while another removes the copy', (_name, local) => {
+  const merged = mergeStory(story, local, resolveConflict(story, ids, 'winner'), testEditContext);
+
+  expect(listPageTexts(merged)?.flat()).toEqual(['Copy', 'Last']);
 });
 
 test('a copy moves with its page', () => {

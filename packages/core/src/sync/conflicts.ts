@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { findPage, PAGE_CONTENT_FIELDS, updatePage } from '../story/edit-pages.ts';
+import { deletePage, findPage, PAGE_CONTENT_FIELDS, updatePage } from '../story/edit-pages.ts';
 import type { Page } from '../story/page-schema.ts';
 import { isConflictCopy, listOrdinaryPages } from '../story/story-content.ts';
 import type { Story } from '../story/story-schema.ts';
@@ -48,6 +48,14 @@ export function resolveConflict(
       return { ...story, pages: withoutCopy.pages.toSpliced(winnerIndex + 1, 0, { ...copy, conflictOfPageId: null }) };
     }
   }
+}
+
+/** The page's copies become ordinary pages by an edit, which beats their deletion on another device. */
+export function deletePageKeepingCopies(story: Story, pageId: string): Story {
+  const pages = story.pages.map((page) =>
+    page.conflictOfPageId === pageId ? { ...page, conflictOfPageId: null } : page,
+  );
+  return deletePage({ ...story, pages }, pageId);
 }
 
 /** Applies `edit`, which must delete no page, to the story without its conflict copies. Each copy follows its page. */

@@ -1,3 +1,4 @@
+import { STARTER_STORIES } from '@social-story/core/starters/starter-stories.ts';
 import { launchApp, renderApp } from '@social-story/test/app/render-app.tsx';
 import { createInvitation, createSharedStory } from '@social-story/test/app/shared-story.ts';
 import { pressButton, pressControl } from '@social-story/test/app/user-actions.ts';
@@ -91,4 +92,10 @@ test('a signed-out user is offered sign-in', async () => {
   await pressButton(/^Sign in to share/);
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('a starter story says how to make a copy to share', async () => {
+  await renderApp({ url: `/story/${STARTER_STORIES[0]?.id}/share` });
+
+  expect(await screen.findByText(/make your own copy, then invite others/)).toBeOnTheScreen();
 });

@@ -120,7 +120,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
           </>
         }
       />
-      {!hasNoOwnStories && (
+      {sectionEntries.length > 0 && (
         <View style={styles.floatingButton}>
           <IconButton
             label="New story"

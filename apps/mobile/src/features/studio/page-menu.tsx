@@ -1,12 +1,6 @@
-import {
-  createBlankPage,
-  deletePage,
-  getPageIndex,
-  insertPages,
-  movePage,
-} from '@social-story/core/story/edit-pages.ts';
+import { createBlankPage, getPageIndex, insertPages, movePage } from '@social-story/core/story/edit-pages.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
-import { editOrdinaryPages } from '@social-story/core/sync/conflicts.ts';
+import { deletePageKeepingCopies, editOrdinaryPages } from '@social-story/core/sync/conflicts.ts';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -49,7 +43,7 @@ export function PageMenu({
 
   function deleteThisPage(): void {
     sentenceEditor.setFocus(null);
-    storyEditor.applyEdit((story) => deletePage(story, pageId));
+    storyEditor.applyEdit((story) => deletePageKeepingCopies(story, pageId));
     showUndoToast(storyEditor.storyId, `Page ${pageNumber} deleted`);
   }
 

@@ -1,4 +1,5 @@
 import { createTestDevice } from '@social-story/test/app/create-test-device.ts';
+import { interceptNextRequest } from '@social-story/test/app/intercept-request.ts';
 import { launchApp, renderApp } from '@social-story/test/app/render-app.tsx';
 import { createSharedStory, runOnDevice } from '@social-story/test/app/shared-story.ts';
 import { openTab, pressButton, setSwitch } from '@social-story/test/app/user-actions.ts';
@@ -59,6 +60,18 @@ test('pulling the Library down syncs', async () => {
   await fireEvent(screen.getByText('Going to the dentist'), 'refresh');
 
   expect(await screen.findByText('Checkup')).toBeOnTheScreen();
+});
+
+test('the Library names the limit that rejected a story', async () => {
+  const story = createTestStory();
+  const { services } = await renderApp({ url: '/settings', stories: [story], account: {} });
+  const body = JSON.stringify({ results: [{ storyId: story.id, status: 'story_limit_reached' }] });
+  interceptNextRequest(services, '/sync/push', async () => new Response(body));
+
+  await setSwitch('Sync my stories', true);
+  await openTab('Library');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^“Going to the dentist”.*up to 2000 stories/);
 });
 
 test('stories left by another account are copied on request', async () => {
