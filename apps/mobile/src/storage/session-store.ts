@@ -7,6 +7,7 @@ import { PersistedValue } from './persisted-value.ts';
 import type { RecordStorage } from './record-storage.ts';
 
 const TOKEN_KEY = 'session-token';
+const PLAN_TTL_MS = 24 * 60 * 60 * 1000;
 
 const cachedAccountSchema = z.object({ account: accountSchema, fetchedAt: z.iso.datetime() }).nullable();
 type CachedAccount = z.infer<typeof cachedAccountSchema>;
@@ -42,6 +43,17 @@ export class SessionStore {
   /** The account whose session ended without a sign-out. */
   get expiredAccount(): Account | null {
     return this.token === null ? (this.#cachedAccount.get()?.account ?? null) : null;
+  }
+
+  /** Plus is `unconfirmed` once the server has not reported it for 24 hours. */
+  get plan(): Account['plan'] | 'unconfirmed' {
+    const cachedAccount = this.#cachedAccount.get();
+    if (this.token === null || cachedAccount?.account.plan !== 'plus') {
+      return 'free';
+    }
+    const ageMs = this.#services.clock.now().getTime() - Date.parse(cachedAccount.fetchedAt);
+    // ageMs is negative after the device's clock is set back.
+    return Math.abs(ageMs) < PLAN_TTL_MS ? 'plus' : 'unconfirmed';
   }
 
   async startSession({ token, account }: Session): Promise<void> {

@@ -1,4 +1,4 @@
-import type { AccountUpdate } from '@social-story/core/api/account.ts';
+import type { Account, AccountUpdate } from '@social-story/core/api/account.ts';
 import { QueryObserver } from '@tanstack/react-query';
 import { ACCOUNT_QUERY_KEY, fetchAccount, patchAccount } from '../api/account.ts';
 import type { Dependencies } from './dependencies.ts';
@@ -23,8 +23,12 @@ export async function refreshAccount({ queryClient }: Dependencies): Promise<voi
   await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
 }
 
-export async function updateAccount({ api, queryClient, stores }: Dependencies, update: AccountUpdate): Promise<void> {
-  const account = await patchAccount(api, update);
+/** Stores the account that a write returned. A fetch that is still in flight may predate it. */
+export async function storeAccount({ queryClient, stores }: Dependencies, account: Account): Promise<void> {
   await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
   stores.session.updateAccount(account);
+}
+
+export async function updateAccount(dependencies: Dependencies, update: AccountUpdate): Promise<void> {
+  await storeAccount(dependencies, await patchAccount(dependencies.api, update));
 }
