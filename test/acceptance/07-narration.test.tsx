@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { setSwitchByLabel } from '../app/reader-actions.ts';
 import { launchApp, renderApp } from '../app/render-app.tsx';
-import { navigateBack, pressButton } from '../app/user-actions.ts';
+import { navigateBack, pressButton, setSwitch } from '../app/user-actions.ts';
 import type { FakeServices } from '../fakes/create-fake-services.ts';
 import { createTestStory } from '../fakes/create-test-story.ts';
 
@@ -9,7 +8,7 @@ import { createTestStory } from '../fakes/create-test-story.ts';
 async function openNarratedStory(): Promise<FakeServices> {
   const story = createTestStory();
   const { services } = await renderApp({ url: '/settings', stories: [story] });
-  await setSwitchByLabel('Auto-play narration', true);
+  await setSwitch('Auto-play narration', true);
   await launchApp(services, `/story/${story.id}`);
   await pressButton('Narration for page 1');
   await pressButton('Record');

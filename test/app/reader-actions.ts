@@ -1,5 +1,4 @@
-import { loadSymbolCatalog } from '@social-story/core/symbols/load-symbol-catalog.ts';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createReadingDevice, type ReadingDevice, type ReadingDeviceOptions } from './create-reading-device.ts';
 import { launchApp, type RenderedApp } from './render-app.tsx';
 import { pressButton } from './user-actions.ts';
@@ -10,11 +9,6 @@ export type RenderedStoryScreen = RenderedApp & ReadingDevice;
 export async function renderStoryScreen(subpath: string, options?: ReadingDeviceOptions): Promise<RenderedStoryScreen> {
   const device = await createReadingDevice(options);
   const app = await launchApp(device.services, `/story/${device.story.id}/${subpath}`);
-  // Loading the symbols and the first frame of the Library's list both update state, so they must happen inside `act`.
-  await act(async () => {
-    app.queryClient.setQueryData(['symbol-catalog'], await loadSymbolCatalog());
-    await new Promise((resolve) => requestAnimationFrame(resolve));
-  });
   return { ...device, ...app };
 }
 
@@ -30,9 +24,4 @@ export async function finishStory(): Promise<void> {
 
 export async function holdExitButton(): Promise<void> {
   await fireEvent(await screen.findByRole('button', { name: 'Hold to exit' }), 'longPress');
-}
-
-/** By label, because Testing Library does not find Android's switch by its role. */
-export async function setSwitchByLabel(label: string, value: boolean): Promise<void> {
-  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }

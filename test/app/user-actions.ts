@@ -18,8 +18,9 @@ export async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** By label, because Testing Library does not find Android's switch by its role. */
 export async function setSwitch(label: string, value: boolean): Promise<void> {
-  await fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange', value);
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 export async function openTab(label: string): Promise<void> {

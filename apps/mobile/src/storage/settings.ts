@@ -8,7 +8,6 @@ export const settingsSchema = z.object({
   /** Null asks each time. */
   defaultWriter: writerSchema.nullable().default(null),
   librarySortOrder: z.enum(['edited', 'read', 'title']).default('edited'),
-  hasAcceptedContentRules: z.boolean().default(false),
   skinTone: skinToneSchema.default('default'),
 });
 export type Settings = z.infer<typeof settingsSchema>;

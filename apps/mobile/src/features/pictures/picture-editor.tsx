@@ -1,7 +1,6 @@
 import { buildPicturePrompt } from '@social-story/core/pictures/build-picture-prompt.ts';
 import { getPageIndex } from '@social-story/core/story/edit-pages.ts';
 import type { PageImage, SymbolImage } from '@social-story/core/story/page-schema.ts';
-import { useNavigation } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -40,7 +39,6 @@ const SEARCH_CARET_MARGIN = 170;
 export function PictureEditor({ story, page }: StoryPage): ReactNode {
   const app = useAppContext();
   const catalog = useSymbolCatalog();
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const showUndoToast = useUndoToast();
   const target = { storyId: story.id, pageId: page.id };
@@ -55,10 +53,6 @@ export function PictureEditor({ story, page }: StoryPage): ReactNode {
   const prompt = buildPicturePrompt(story, page);
 
   function confirmPicture(): void {
-    // A second tap, while the screen closes, would close Studio too.
-    if (!navigation.isFocused()) {
-      return;
-    }
     if (shownImage !== page.image) {
       setPageImage(app, target, shownImage);
     }

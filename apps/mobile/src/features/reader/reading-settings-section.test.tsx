@@ -1,7 +1,6 @@
 import { createReadingDevice } from '@social-story/test/app/create-reading-device.ts';
-import { setSwitchByLabel } from '@social-story/test/app/reader-actions.ts';
 import { launchApp, renderApp } from '@social-story/test/app/render-app.tsx';
-import { pressButton, pressControl } from '@social-story/test/app/user-actions.ts';
+import { pressButton, pressControl, setSwitch } from '@social-story/test/app/user-actions.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 import { DARK_COLORS } from '../../components/theme.ts';
 
@@ -20,7 +19,7 @@ test('the Reader uses the chosen text size and theme after a restart', async () 
 test('sets the voice speed once read aloud is on', async () => {
   const { stores } = await renderApp({ url: '/settings' });
 
-  await setSwitchByLabel('Read aloud', true);
+  await setSwitch('Read aloud', true);
   await pressButton('Voice speed, Normal');
   await pressControl('radio', 'Slow');
 
@@ -33,7 +32,7 @@ test.each([
 ])('stores "%s" as %s', async (label, value, expected) => {
   const { stores } = await renderApp({ url: '/settings' });
 
-  await setSwitchByLabel(label, value);
+  await setSwitch(label, value);
 
   await waitFor(() => expect(stores.readerSettings.get()).toMatchObject(expected));
 });
@@ -42,7 +41,7 @@ test('says that the passcode setting needs a screen lock', async () => {
   const { services } = await renderApp({ url: '/settings' });
   services.deviceAuthentication.result = 'unavailable';
 
-  await setSwitchByLabel('Passcode to leave a story', true);
+  await setSwitch('Passcode to leave a story', true);
 
   expect(await screen.findByText('Set a passcode for this device in system settings first.')).toBeOnTheScreen();
 });

@@ -1,11 +1,7 @@
 import type { Reminder } from '@social-story/core/story/reminder-schema.ts';
 import { createTestReminder } from '@social-story/test/app/create-reading-device.ts';
-import {
-  renderStoryScreen,
-  setSwitchByLabel,
-  type RenderedStoryScreen,
-} from '@social-story/test/app/reader-actions.ts';
-import { fillField, pressButton, pressControl } from '@social-story/test/app/user-actions.ts';
+import { renderStoryScreen, type RenderedStoryScreen } from '@social-story/test/app/reader-actions.ts';
+import { fillField, pressButton, pressControl, setSwitch } from '@social-story/test/app/user-actions.ts';
 import { createFakeServices } from '@social-story/test/fakes/create-fake-services.ts';
 import { createTestStory } from '@social-story/test/fakes/create-test-story.ts';
 import { act, screen } from '@testing-library/react-native';
@@ -67,7 +63,7 @@ describe('editing', () => {
   test('switches a reminder off', async () => {
     await renderReminders([mondayReminder]);
 
-    await setSwitchByLabel('Reminder Mon 18:00', false);
+    await setSwitch('Reminder Mon 18:00', false);
 
     expect(screen.getByRole('button', { name: 'Mon 18:00, Off' })).toBeOnTheScreen();
   });
@@ -126,7 +122,7 @@ test("marks the reminder that exceeds the system's limit", async () => {
 test('offers a retry when the system rejects the schedule', async () => {
   const { services } = await renderReminders([{ ...mondayReminder, enabled: false }]);
   jest.spyOn(services.notifications, 'replaceScheduled').mockRejectedValueOnce(new Error('alarm limit reached'));
-  await setSwitchByLabel('Reminder Mon 18:00', true);
+  await setSwitch('Reminder Mon 18:00', true);
 
   await pressButton('Retry');
 
