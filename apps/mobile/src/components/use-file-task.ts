@@ -8,6 +8,8 @@ interface FileTask<Input, Result> {
   start: (input: Input) => void;
   cancel: () => void;
   isRunning: boolean;
+  /** The argument of `start`, while the task runs. */
+  runningInput: Input | null;
   progress: StoryProgress | null;
   /** Null until the task succeeds. */
   result: Result | null;
@@ -23,7 +25,7 @@ export function useFileTask<Result, Input = void>(
   const { keepAwake } = useAppContext().services;
   const { createSignal, abort } = useAbortController();
   const [progress, setProgress] = useState<StoryProgress | null>(null);
-  const { mutate, isPending, data, error } = useMutation({
+  const { mutate, isPending, variables, data, error } = useMutation({
     async mutationFn(input: Input) {
       const signal = createSignal();
       const deactivateKeepAwake = keepAwake.activate();
@@ -48,5 +50,13 @@ export function useFileTask<Result, Input = void>(
     mutate(input, { onSuccess: (result) => result !== null && onSuccess?.(result) });
   }
 
-  return { start, cancel: abort, isRunning: isPending, progress, result: data ?? null, error };
+  return {
+    start,
+    cancel: abort,
+    isRunning: isPending,
+    runningInput: isPending ? variables : null,
+    progress,
+    result: data ?? null,
+    error,
+  };
 }

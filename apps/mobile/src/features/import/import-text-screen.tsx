@@ -23,25 +23,25 @@ export function ImportTextScreen(): ReactNode {
   const app = useAppContext();
   const openCreatedStory = useOpenCreatedStory();
   const [text, setText] = useState('');
+  const [parsedTitle, setParsedTitle] = useState('');
   const [preview, setPreview] = useState<ParsedStoryText | null>(null);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const [isClosing, setIsClosing] = useState(false);
-  const {
-    control,
-    handleSubmit,
-    reset,
-    formState: { dirtyFields, isSubmitting },
-    getValues,
-  } = useForm({ defaultValues: { title: '', readerName: '' }, resolver: zodResolver(detailsSchema) });
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+    defaultValues: { title: '', readerName: '' },
+    resolver: zodResolver(detailsSchema),
+  });
 
   const disablePrevention = usePreventRemove(!isClosing && text.trim() !== '', (navigation) =>
     preview ? setPreview(null) : setBlockedNavigation(navigation),
   );
 
   function showPreview(parsedText: ParsedStoryText): void {
-    if (!dirtyFields.title) {
-      reset({ ...getValues(), title: parsedText.title ?? '' });
+    // A title that the user typed is kept.
+    if (getValues('title') === parsedTitle) {
+      setValue('title', parsedText.title ?? '');
     }
+    setParsedTitle(parsedText.title ?? '');
     setPreview(parsedText);
   }
 
@@ -63,7 +63,7 @@ export function ImportTextScreen(): ReactNode {
       <TextPreviewStep
         pages={preview.pages}
         control={control}
-        isCreating={isSubmitting || isClosing}
+        isCreating={formState.isSubmitting || isClosing}
         onEditText={() => setPreview(null)}
         onCreate={() => handleSubmit((details) => createStory(preview, details))()}
       />

@@ -7,7 +7,6 @@ import { Banner } from '../../components/banner.tsx';
 import { Button } from '../../components/button.tsx';
 import { EmptyState } from '../../components/empty-state.tsx';
 import { formatCount } from '../../components/format-text.ts';
-import { ProgressNotice } from '../../components/progress-notice.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { useFileTask } from '../../components/use-file-task.ts';
 import { useOpenCreatedStory } from '../../components/use-open-created-story.ts';
@@ -17,7 +16,7 @@ import { PagePreviews } from './page-previews.tsx';
 export function StoryFileImport({ storyFile }: { storyFile: StoryFile }): ReactNode {
   const app = useAppContext();
   const openCreatedStory = useOpenCreatedStory();
-  const { start, cancel, isRunning, result, error } = useFileTask(
+  const { start, isRunning, result, error } = useFileTask(
     ({ signal }) => importStoryFile(app, storyFile, signal),
     ({ story, missingMedia }) => missingMedia.length === 0 && openCreatedStory(story.id),
   );
@@ -40,17 +39,14 @@ export function StoryFileImport({ storyFile }: { storyFile: StoryFile }): ReactN
   }
 
   const pages = listOrdinaryPages(storyFile.story);
-  const actions = (
+  const footer = (
     <>
       {error && <Banner tone="warning" message={getFileErrorMessage(error)} />}
-      <Button label="Add to my library" onPress={start} />
+      <Button label="Add to my library" isLoading={isRunning} onPress={start} />
     </>
   );
   return (
-    <Screen
-      title="Import a story"
-      footer={isRunning ? <ProgressNotice message="Adding the story…" onCancel={cancel} /> : actions}
-    >
+    <Screen title="Import a story" footer={footer}>
       <EmptyState
         symbolId="open-book"
         title={storyFile.story.title}

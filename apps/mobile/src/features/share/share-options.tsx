@@ -12,7 +12,6 @@ import { Banner } from '../../components/banner.tsx';
 import { Button } from '../../components/button.tsx';
 import { ListItem } from '../../components/list-item.tsx';
 import { ListSection } from '../../components/list-section.tsx';
-import { ProgressNotice } from '../../components/progress-notice.tsx';
 import { Row } from '../../components/row.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { useFileTask } from '../../components/use-file-task.ts';
@@ -27,8 +26,10 @@ export const ShareOptions = observer(function ShareOptions({ story }: { story: S
   const task = useFileTask(({ signal }, target: ShareTarget) => shareStory(app, story, target, signal));
   const missingMedia = task.result ?? [];
   const isBlank = listReadablePages(story).length === 0;
+  const runningKind = task.runningInput?.kind;
+  const isDisabled = isBlank || task.isRunning;
 
-  const actions = (
+  const footer = (
     <>
       {task.error && <Banner tone="warning" message={getFileErrorMessage(task.error)} />}
       {missingMedia.length > 0 && (
@@ -39,14 +40,16 @@ export const ShareOptions = observer(function ShareOptions({ story }: { story: S
           label="Print"
           icon={Printer}
           variant="tonal"
-          isDisabled={isBlank}
+          isDisabled={isDisabled}
+          isLoading={runningKind === 'printer'}
           onPress={() => task.start({ kind: 'printer', layout })}
         />
         <Button
           label="Share PDF"
           icon={Share}
           isFlexible
-          isDisabled={isBlank}
+          isDisabled={isDisabled}
+          isLoading={runningKind === 'pdf'}
           onPress={() => task.start({ kind: 'pdf', layout })}
         />
       </Row>
@@ -54,10 +57,7 @@ export const ShareOptions = observer(function ShareOptions({ story }: { story: S
   );
 
   return (
-    <Screen
-      title="Share story"
-      footer={task.isRunning ? <ProgressNotice message="Getting it ready…" onCancel={task.cancel} /> : actions}
-    >
+    <Screen title="Share story" footer={footer}>
       {isBlank && <Banner message="This story is empty. Write a page first, then print or send it." />}
       <LayoutPicker story={story} value={layout} onChange={setLayout} />
       <EditionSection story={story} />
@@ -65,10 +65,10 @@ export const ShareOptions = observer(function ShareOptions({ story }: { story: S
         <ListSection title="More ways to share">
           <ListItem
             title="Send a story file"
-            subtitle="With pictures and narration"
+            subtitle={runningKind === 'storyFile' ? 'Getting it ready…' : 'With pictures and narration'}
             icon={FileUp}
             hasChevron
-            isDisabled={isBlank || task.isRunning}
+            isDisabled={isDisabled}
             onPress={() => task.start({ kind: 'storyFile' })}
           />
           <PublishTemplateItem story={story} />

@@ -47,13 +47,13 @@ export function buildPrintStyles(paperSize: Size, metrics: LayoutMetrics, fonts:
     .picture { position: relative; flex: 0 1 58%; min-height: 0; border-radius: ${panelPadding * 0.7}pt; }
     .page .picture + .text, .activity .picture + .text { flex-grow: 1; }
     .cover .picture, .picture:only-child { flex-basis: 72%; }
-    .picture img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
+    .picture img { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain; }
     .symbols { position: absolute; top: 16%; left: 8%; display: flex; gap: 2%; width: 84%; height: 68%; }
     .symbols svg { flex: 1; min-width: 0; height: 100%; }
-    .breaths { display: flex; flex-wrap: wrap; place-content: center; gap: 0.6em; padding: 0 1em; }
+    .breaths { display: flex; flex-wrap: wrap; place-content: center; gap: 0.5em; padding: 0 calc(50% - 7.5em); }
     .breaths span {
-      width: 3em; border: 0.1em solid #1d6560; border-radius: 50%; background: #fff; color: #1d6560;
-      font-weight: bold; line-height: 2.8em;
+      width: 2.5em; border: 0.1em solid #1d6560; border-radius: 50%; background: #fff; color: #1d6560;
+      font-weight: bold; line-height: 2.3em;
     }
     .sky { background: #d9e9f2; }
     .mint { background: #dceddb; }
