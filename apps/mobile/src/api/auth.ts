@@ -12,3 +12,7 @@ export function verifySignInCode(api: ApiClient, body: CodeVerification): Promis
 export async function revokeSession(api: ApiClient): Promise<void> {
   await api.sendRequest({ method: 'DELETE', path: '/auth/session' });
 }
+
+export function verifyDeviceSecret(api: ApiClient, deviceSecret: string): Promise<Session> {
+  return api.requestJson({ method: 'POST', path: '/auth/device', body: { deviceSecret } }, sessionSchema);
+}

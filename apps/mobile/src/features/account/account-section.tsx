@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import LogOut from 'lucide-react-native/icons/log-out';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -9,13 +8,13 @@ import { useAppContext } from '../../app-context.ts';
 import { formatCredits } from '../../components/format-text.ts';
 import { ListItem } from '../../components/list-item.tsx';
 import { ListSection } from '../../components/list-section.tsx';
-import { signOut } from '../../use-cases/sign-out.ts';
+import { SignOutItem } from '../sync/sign-out-item.tsx';
+
+const PLAN_TITLES = { free: 'Free plan', plus: 'Plus plan', unconfirmed: 'Connect to check your plan' };
 
 export const AccountSection = observer(function AccountSection(): ReactNode {
-  const app = useAppContext();
+  const { account, plan } = useAppContext().stores.session;
   const router = useRouter();
-  const signOutRequest = useMutation({ mutationFn: () => signOut(app) });
-  const { account } = app.stores.session;
   if (!account) {
     return (
       <ListSection>
@@ -24,7 +23,7 @@ export const AccountSection = observer(function AccountSection(): ReactNode {
           subtitle="For cloud writing, sync and sharing"
           icon={CircleUser}
           hasChevron
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       </ListSection>
     );
@@ -32,14 +31,25 @@ export const AccountSection = observer(function AccountSection(): ReactNode {
   return (
     <ListSection>
       <ListItem title={account.email ?? 'Signed in with this device'} icon={CircleUser} />
+      {account.email === null && (
+        <ListItem
+          title="Add an email address"
+          subtitle="Keeps your account if you lose this device"
+          icon={MailPlus}
+          color="accent"
+          hasChevron
+          onPress={() => router.navigate('/add-email')}
+        />
+      )}
       <ListItem
-        title={account.plan === 'plus' ? 'Plus plan' : 'Free plan'}
-        subtitle={`Credits: ${formatCredits(account)}`}
+        title={PLAN_TITLES[plan]}
+        subtitle={plan === 'unconfirmed' ? undefined : `Credits: ${formatCredits(account)}`}
+        value={plan === 'free' ? 'Get Plus' : undefined}
         icon={Sparkles}
         hasChevron
-        onPress={() => router.push('/plus')}
+        onPress={() => router.navigate('/plus')}
       />
-      <ListItem title="Sign out" icon={LogOut} isDisabled={signOutRequest.isPending} onPress={signOutRequest.mutate} />
+      <SignOutItem />
     </ListSection>
   );
 });

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { Stack, useRouter } from 'expo-router';
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
 import { Button } from '../../components/button.tsx';
-import { Column } from '../../components/column.tsx';
 import { ErrorBanner } from '../../components/error-banner.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
@@ -64,6 +63,10 @@ export const PaywallScreen = observer(function PaywallScreen(): ReactNode {
     startStoreRequest(() => restorePlus(app));
   }
 
+  function renderRestoreButton(): ReactNode {
+    return <Button label="Restore purchase" variant="plain" isCompact isDisabled={isPending} onPress={startRestore} />;
+  }
+
   function renderMainAction(): ReactNode {
     if (plan !== 'free') {
       return <ManageSubscriptionButton />;
@@ -96,12 +99,10 @@ export const PaywallScreen = observer(function PaywallScreen(): ReactNode {
         </>
       }
     >
+      <Stack.Screen options={{ headerRight: renderRestoreButton }} />
       {plan === 'unconfirmed' && <Banner message="Connect to the internet so we can check that you still have Plus." />}
       <PlanDetails account={account} hasPlus={plan === 'plus'} />
-      <Column>
-        <Button label="Restore purchase" variant="plain" isCompact isDisabled={isPending} onPress={startRestore} />
-        <LegalLinks />
-      </Column>
+      <LegalLinks />
     </Screen>
   );
 });

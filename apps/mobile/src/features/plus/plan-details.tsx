@@ -25,9 +25,9 @@ export function PlanDetails({ account, hasPlus }: { account: Account | null; has
       <CreditTiles {...MONTHLY_CREDITS} period="a month" />
       {account && (
         <ListSection>
-          <ListItem title="Credits left now" value={formatCredits(account)} />
+          <ListItem title="Credits left now" subtitle={formatCredits(account)} />
           {hasPlus && account.allowanceResetAt !== null && (
-            <ListItem title="Credits reset on" value={format(account.allowanceResetAt, 'MMM d, yyyy')} />
+            <ListItem title="Credits reset on" subtitle={format(account.allowanceResetAt, 'MMM d, yyyy')} />
           )}
         </ListSection>
       )}

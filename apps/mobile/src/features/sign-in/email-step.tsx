@@ -17,9 +17,11 @@ interface EmailStepProps {
   message: string;
   initialEmail: string;
   onCodeSent: (email: string) => void;
+  /** Shown below the field. */
+  children?: ReactNode;
 }
 
-export function EmailStep({ title, message, initialEmail, onCodeSent }: EmailStepProps): ReactNode {
+export function EmailStep({ title, message, initialEmail, onCodeSent, children }: EmailStepProps): ReactNode {
   const { api } = useAppContext();
   const { control, handleSubmit } = useForm({
     defaultValues: { email: initialEmail },
@@ -54,6 +56,7 @@ export function EmailStep({ title, message, initialEmail, onCodeSent }: EmailSte
         onSubmitEditing={submitEmail}
       />
       <ErrorBanner error={codeRequest.error} />
+      {children}
     </Screen>
   );
 }

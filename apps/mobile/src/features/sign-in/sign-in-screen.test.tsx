@@ -1,6 +1,7 @@
 import { createUniqueEmail, readSignInCode } from '@social-story/test/app/mail-inbox.ts';
 import { renderApp } from '@social-story/test/app/render-app.tsx';
 import { fillField, pressButton } from '@social-story/test/app/user-actions.ts';
+import { createFakeServices } from '@social-story/test/fakes/create-fake-services.ts';
 import { act, screen } from '@testing-library/react-native';
 
 /** Returns the code that the server sent. */
@@ -56,4 +57,31 @@ test('requesting a code offline says so', async () => {
   await pressButton('Send me a code');
 
   expect(await screen.findByText(/^You're offline/)).toBeOnTheScreen();
+});
+
+test('a device sign-in shows the quota', async () => {
+  await renderApp({ url: '/sign-in' });
+
+  await pressButton('Sign in with this device');
+
+  expect(await screen.findByLabelText('3 cloud stories')).toBeOnTheScreen();
+});
+
+test('a failed device check shows an error', async () => {
+  const { services } = await renderApp({ url: '/sign-in' });
+  services.deviceAuthentication.result = 'failed';
+
+  await pressButton('Sign in with this device');
+
+  expect(await screen.findByText(/^This device couldn't confirm/)).toBeOnTheScreen();
+});
+
+test('device sign-in is disabled without a screen lock', async () => {
+  const services = createFakeServices();
+  services.deviceAuthentication.result = 'unavailable';
+
+  await renderApp({ url: '/sign-in', services });
+
+  await screen.findByText(/set a screen lock/);
+  expect(screen.getByRole('button', { name: 'Sign in with this device' })).toBeDisabled();
 });

@@ -4,6 +4,7 @@ import { verifySignInCode } from '../../api/auth.ts';
 import { useAppContext } from '../../app-context.ts';
 import { startSession } from '../../use-cases/start-session.ts';
 import { CodeStep } from './code-step.tsx';
+import { DeviceSignInOption } from './device-sign-in-option.tsx';
 import { EmailStep } from './email-step.tsx';
 import { SignedInStep } from './signed-in-step.tsx';
 
@@ -40,6 +41,8 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
       message={expiredAccount ? EXPIRED_SESSION_MESSAGE : NEW_SESSION_MESSAGE}
       initialEmail={email}
       onCodeSent={showCodeStep}
-    />
+    >
+      {expiredAccount?.signInMethod !== 'email' && <DeviceSignInOption />}
+    </EmailStep>
   );
 });
