@@ -1,0 +1,1 @@
+export { OwnTemplatesScreen as default } from '../features/discover/own-templates-screen.tsx';

@@ -1,0 +1,1 @@
+export { GenerationReportScreen as default } from '../../../features/discover/generation-report-screen.tsx';

@@ -1,0 +1,1 @@
+export { CopyTemplateScreen as default } from '../../../features/discover/copy-template-screen.tsx';
