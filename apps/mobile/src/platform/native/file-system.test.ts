@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import type { FileSystem } from '../file-system.ts';
 import { createNativeFileSystem } from './file-system.ts';
 
@@ -9,6 +9,10 @@ const MEDIA_URL = 'https://api.invalid/media';
 const bytes = Uint8Array.of(1, 2, 3, 4, 5);
 const { signal } = new AbortController();
 let fileSystem: FileSystem;
+
+function throwPermissionError(): never {
+  throw new Error('permission denied');
+}
 
 beforeEach(async () => {
   jest.restoreAllMocks();
@@ -92,13 +96,23 @@ test('empties the temporary directory at start-up', async () => {
   expect(await createNativeFileSystem().getSize('cache/temporary/story.pdf')).toBeNull();
 });
 
-test('takes an opened file out of the iOS inbox', async () => {
+test('takes an opened file out of the iOS inbox, which cannot be deleted itself', async () => {
   await fileSystem.writeBytes('documents/Inbox/story.zip', bytes);
+  jest.spyOn(Directory.prototype, 'delete').mockImplementation(throwPermissionError);
 
   await fileSystem.importFile('file:///mock/document/Inbox/story.zip', 'cache/story.zip');
 
   expect(await fileSystem.getSize('cache/story.zip')).toBe(5);
   expect(await fileSystem.listFileNames('documents/Inbox')).toEqual([]);
+});
+
+test('imports an opened file whose inbox copy cannot be deleted', async () => {
+  await fileSystem.writeBytes('documents/Inbox/locked.zip', bytes);
+  jest.spyOn(File.prototype, 'delete').mockImplementation(throwPermissionError);
+
+  await fileSystem.importFile('file:///mock/document/Inbox/locked.zip', 'cache/locked.zip');
+
+  expect(await fileSystem.getSize('cache/locked.zip')).toBe(5);
 });
 
 test('uploads with PUT in a foreground session', async () => {

@@ -10,6 +10,18 @@ function getFile(path: FilePath): File {
   return new File(resolveUri(path));
 }
 
+function listFiles(path: FilePath): File[] {
+  const directory = new Directory(resolveUri(path));
+  return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+}
+
+/** iOS delivers an opened file as a copy in Inbox and never removes it. An app may not delete the directory itself. */
+function removeInboxFiles(): void {
+  for (const file of listFiles('documents/Inbox')) {
+    file.delete();
+  }
+}
+
 /** Lets `write` fill a temporary file, and moves that to `path` only if `write` succeeds. */
 async function writeAtomically(path: FilePath, write: (temporaryFile: File) => Promise<unknown>): Promise<void> {
   const temporaryFile = getFile(createTemporaryPath('part'));
@@ -35,11 +47,7 @@ export function createNativeFileSystem(): FileSystem {
       return file.exists ? file.size : null;
     },
 
-    async listFileNames(path) {
-      const directory = new Directory(resolveUri(path));
-      const entries = directory.exists ? directory.list() : [];
-      return entries.filter((entry) => entry instanceof File).map((file) => file.name);
-    },
+    listFileNames: async (path) => listFiles(path).map((file) => file.name),
 
     readBytes: async (path) => getFile(path).bytes(),
 
@@ -74,8 +82,8 @@ export function createNativeFileSystem(): FileSystem {
 
     async importFile(uri, to) {
       await writeAtomically(to, (temporaryFile) => new File(uri).copy(temporaryFile));
-      // iOS delivers an opened file as a copy in this directory, and never removes it.
-      removeUri(resolveUri('documents/Inbox'));
+      // A failed clean-up must not fail the import.
+      attempt(removeInboxFiles);
     },
 
     async upload(path, url, { contentType, signal }) {
