@@ -65,6 +65,23 @@ test('passes Android a local voice and a language without a region', async () =>
   expect(expoSpeech.speak.mock.lastCall[1]).toMatchObject({ language: 'en', voice: 'en-us-x-sfg-local' });
 });
 
+test("speaks with a voice of Samsung's engine", async () => {
+  installVoices('android', { 'en-US-default': 'en-US', 'en-US-SMTf00': 'en-US' });
+
+  await speakText();
+
+  expect(expoSpeech.speak.mock.lastCall[1]).toMatchObject({ voice: 'en-US-SMTf00' });
+});
+
+test.each([
+  ['he', 'iw-IL'],
+  ['id', 'in-ID'],
+])('lists for language %s an Android voice with the obsolete tag %s', async (language, voiceLanguage) => {
+  installVoices('android', { 'voice-local': voiceLanguage });
+
+  expect(await speech.listVoices(language)).toEqual([{ id: 'voice-local' }]);
+});
+
 test('does not speak on Android without a voice that is marked local', async () => {
   installVoices('android', { 'en-gb-x-rjs-network': 'en-GB', 'en-GB-language': 'en-GB' });
 

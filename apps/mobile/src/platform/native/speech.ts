@@ -7,11 +7,20 @@ import { runInForeground } from './run-in-foreground.ts';
 
 /** Joke voices such as "Bad News", and the robotic Eloquence set. */
 const IOS_NOVELTY_VOICE_PATTERN = /^com\.apple\.(speech\.synthesis|eloquence)\./;
+/** Google's engine names an on-device voice like `en-us-x-sfg-local`, and Samsung's like `en-US-SMTf00`. */
+const ANDROID_ON_DEVICE_VOICE_PATTERN = /local|-SMT/i;
+/** Up to Android 14, `java.util.Locale` reports Hebrew and Indonesian by their obsolete codes. */
+const LANGUAGES_BY_OBSOLETE_CODE: Record<string, string> = { iw: 'he', in: 'id' };
+
+function getVoiceLanguage(voice: ExpoSpeech.Voice): string {
+  const [code = ''] = voice.language.split('-');
+  return LANGUAGES_BY_OBSOLETE_CODE[code] ?? code;
+}
 
 function isSuitableVoice({ identifier }: ExpoSpeech.Voice): boolean {
   if (Platform.OS === 'android') {
     // A network voice transmits the text, and only the identifier tells the two kinds apart.
-    return /local/i.test(identifier) && !/network/i.test(identifier);
+    return ANDROID_ON_DEVICE_VOICE_PATTERN.test(identifier) && !/network/i.test(identifier);
   }
   return !IOS_NOVELTY_VOICE_PATTERN.test(identifier);
 }
@@ -21,7 +30,7 @@ async function listSystemVoices(language: string): Promise<ExpoSpeech.Voice[]> {
   const regionalTag = `${language}-${getLocales()[0].regionCode}`;
   const voices = await ExpoSpeech.getAvailableVoicesAsync();
   return sortBy(
-    voices.filter((voice) => voice.language.split('-')[0] === language && isSuitableVoice(voice)),
+    voices.filter((voice) => getVoiceLanguage(voice) === language && isSuitableVoice(voice)),
     [(voice) => voice.language !== regionalTag, (voice) => voice.quality !== ExpoSpeech.VoiceQuality.Enhanced],
   );
 }
