@@ -143,6 +143,10 @@ describe('Android', () => {
       expect(rules).toContain('<exclude domain="sharedpref" path="SecureStore.xml"/>');
     });
 
+    test('excludes the record of refused permissions', () => {
+      expect(rules).toContain('<exclude domain="sharedpref" path="expo.modules.permissions.asked.xml"/>');
+    });
+
     test('includes media only in a device-to-device transfer', () => {
       expect(/<include domain="file"[^>]*>/.exec(rules)?.[0]).toBe(expectedMediaRule);
     });

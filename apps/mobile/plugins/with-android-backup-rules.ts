@@ -3,10 +3,12 @@ import path from 'node:path';
 import { AndroidConfig, withAndroidManifest, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 
 // AsyncStorage is a database. SecureStore's entries cannot be decrypted on another device.
+// Expo's record of refused permissions would make the app treat them as denied on a device that never prompted.
 const RECORD_RULES = `
     <include domain="database" path="."/>
     <include domain="sharedpref" path="."/>
-    <exclude domain="sharedpref" path="SecureStore.xml"/>`;
+    <exclude domain="sharedpref" path="SecureStore.xml"/>
+    <exclude domain="sharedpref" path="expo.modules.permissions.asked.xml"/>`;
 
 // A cloud backup stops altogether above 25 MB, so media files travel only in a device-to-device transfer.
 const XML_RESOURCES = {
