@@ -12,6 +12,17 @@ test.each(evaluationCases)('reports $expected for $text', ({ text, expected }) =
   expect(new Set(checkSentence(text).map(({ ruleId }) => ruleId))).toEqual(new Set(expected));
 });
 
+test.each([
+  ['predicted-emotion', 'I’ll never be scared again.'],
+  ['idiom', 'Grandpa is pulling my leg.'],
+  ['idiom', 'Mom kept her fingers crossed.'],
+  ['behavior-suppression', 'I will keep my hands from flapping.'],
+  ['behavior-suppression', 'My hands will stop flapping.'],
+  ['behavior-suppression', 'The rule is no flapping.'],
+])('includes %s for %j', (expected, text) => {
+  expect(checkSentence(text).map(({ ruleId }) => ruleId)).toContain(expected);
+});
+
 test('gives a reason that quotes the phrase', () => {
   expect(checkSentence('I must sit still.')[0]?.reason).toBe('“Must” can feel like pressure.');
 });
@@ -23,6 +34,9 @@ test.each([
   'I will not hurt my brother.',
   'The doctor will look in my eyes.',
   'The baby may not stop crying.',
+  'The washing machine will stop spinning.',
+  'My sister stops crying after her bottle.',
+  'My hands are still wet.',
   'We see butterflies in the garden.',
 ])('has no tip for %j', (text) => {
   expect(checkSentence(text)).toEqual([]);

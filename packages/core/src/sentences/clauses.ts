@@ -18,13 +18,16 @@ const LEADING_ADVERB = joinAlternatives(`
 const LEADING_ADVERBS = new RegExp(`^(?:${LEADING_ADVERB},? ){1,3}`);
 /** The name in "sam, please sit" and "sam, put your shoes on". */
 const VOCATIVE = /^\S+, (?=please |do not |(?:i|we|you) |\w+ (?:your|the|to|down|up) )/;
+/** Opens a clause or phrase before the main clause: "when it is loud", "at school". */
 const INTRODUCTION = new RegExp(
   `^(?:sometimes,? )?${joinAlternatives(`
     when, whenever, if, while, before, after, once, until, as, because, since, even, although, instead of, during, at,
     in, on, for, with, to, next time, (?:every|each) (?:day|time|morning|night)
   `)} `,
 );
+/** The space before the second subject of "if it is loud i can leave". */
 const PRONOUN_SUBJECT = / (?=(?:i|we|you) |(?:it|that) (?:is|can|may|will|helps) )/;
+/** Opens a clause after the main clause: " until " in "i wait until it stops". */
 const TRAILING_CLAUSE =
   /,? (?:even )?(?:when|whenever|if|while|until|unless|because|although|so that|so(?= (?:i|we|the|my|he|she|they|it) )|where|who|which|(?:before|after)(?= (?:i|we|you|he|she|they) )) /;
 
@@ -35,6 +38,8 @@ const RELATIVE_CLAUSE =
 const COMMON_PREDICATES = createWordSet(`
   comes goes starts begins ends last lasts happens means takes helps makes keeps feels gets gives hurts tells
 `);
+/** These look like verbs, but are objects in "dry hands". */
+const BODY_PARTS = createWordSet('hands heads faces');
 const IRREGULAR_PLURALS = createWordSet('people children teeth feet men women');
 
 function removeIntroduction(sentence: string): string {
@@ -85,7 +90,8 @@ function isLikelyPredicate(word: string, previousWord: string): boolean {
   if (isCertainPredicate(word, previousWord)) {
     return true;
   }
-  if (isNounMarker(previousWord) || ['and', 'or'].includes(previousWord)) {
+  const isObject = BODY_PARTS.has(word) && isBaseVerb(previousWord);
+  if (isObject || isNounMarker(previousWord) || ['and', 'or'].includes(previousWord)) {
     return false;
   }
   return isPluralNoun(previousWord) ? isBaseVerb(word) : findBaseForm(word) !== null;

@@ -1,7 +1,9 @@
+import { CONDUCT, COPING_ACTION, EFFORT, EVENT, MANNER, MISCONDUCT } from './action-words.ts';
 import { isImperative } from './clauses.ts';
 import { DEGREE_ADVERBS, FEELING } from './feeling-words.ts';
 import { createPhrasePattern, joinAlternatives } from './words.ts';
 
+/** The reader as the subject of a clause: "i", "and then we". */
 const READER = '(?:^|, |\\b(?:and|but|then|sometimes) )(?:i|we|you)';
 const FAMILY_MEMBER = joinAlternatives(
   'mom, mommy, mum, mummy, dad, daddy, grandma, grandpa, parents?, brother, sister',
@@ -18,48 +20,9 @@ const OBLIGATION = joinAlternatives(`
   must, should, ought to, needs? to, ha(?:ve|s) (?:got )?to, had better,
   (?:supposed|expected|meant|required|not allowed) to
 `);
-const EFFORT = joinAlternatives(`
-  try, keep trying, work on, practi[cs]e, remember, do (?:my|our|his|her|their|your) best, (?:make|be) sure, aim to
-`);
-/** Ways to deal with a situation. Said of anyone, they suggest a response. */
-const COPING_ACTION = joinAlternatives(`
-  ask, tell, say, use, keep, stay(?! at| overnight| home| in an? | for), raise, breathe, squeeze, hug, cover, count,
-  choose to, listen, follow, share, whisper, apologi[sz]e, ignore, calm, let, (?:walk|move|step) (?:away|back),
-  stop and, hold, take (?:\\S+ ){0,4}(?:breaths?|breaks?|turns),
-  (?:go to|find) (?:an?|the|my) (?:quiet|calm|safe|adult|grown|teacher)\\S*,
-  be ${DEGREE_ADVERBS}(?:kind|gentle|careful|quiet|patient|polite|respectful|nice|honest|still|brave|a good)
-`);
-/** After "I will", these tell what is going to happen. */
-const EVENT = joinAlternatives(`
-  be, get, go, have, see, hear, smell, taste, feel, meet, ride, fly, visit, start, begin, arrive, come, grow, learn,
-  sleep, live, move, travel, drive, receive, spend, turn, need, know, like, love, enjoy, miss, want, notice, understand,
-  wake, eat, drink, play, sit, lie, stand, leave, watch, become, find out, lose, win, take, stay, wear, buy, sing,
-  dance, swim, board, walk, fall, make, do, read, paint, pick, join, attend, celebrate, climb, change, work, soon
-`);
-/** Expected behaviour. It takes precedence over `EVENT`. */
-const CONDUCT = joinAlternatives(`
-  wait, walk(?! to| into| through), wash, put, look, check, give, brush, flush, wipe, clean, tidy, line up, answer,
-  call, text, knock, close, shut, lock, speak, talk, help, pick up, hand, hang, return, stop(?! at| for),
-  turn (?:off|down|the|it|my), touch, finish, thank, greet, wave, buckle, fasten, show, point, pack, rinse, spit, scrub,
-  dry, chew, slow, avoid, treat, respect, think, pay attention, choose, bring, carry, shower, change my,
-  throw (?:away|my|the|it), press, lower, offer, congratulate,
-  (?:open|rest|take|do|make|push|pull|tilt|move) (?:in |up |down |off )?(?:my|wide|what), get (?:dressed|ready|help),
-  only, (?:sit|stand) (?:down|up|behind|back|in (?:line|my)|on my), come (?:when|inside|to the table),
-  (?:go|come) back to my, wear (?:my|an?) (?:headphones|helmet|seat ?belt|mask|life),
-  leave (?:\\S+ ){1,3}(?:alone|on|in|at)
-`);
-const MANNER = joinAlternatives(`
-  quietly, calmly, gently, nicely, politely, carefully, patiently, kindly, slowly, safely, softly, fairly,
-  (?<=sit |lie |stand )still, instead, right away, straight, on time, (?:one|a) (?:small |little )?(?:bite|taste),
-  (?:just|only) one
-`);
-const MISCONDUCT = joinAlternatives(`
-  hit, kick, bite, push, grab, throw, yell, scream, shout, run, touch, spit, interrupt, share, open, send, post, talk,
-  hurt, pinch, pull, climb, jump, splash, tease, cheat, argue, leave, wander, pick, scratch, take
-`);
 
 const OBLIGATION_PATTERN = createPhrasePattern(OBLIGATION);
-/** Statements that contain an obligation word and demand nothing of the reader. */
+/** Statements that contain an obligation word and demand nothing: "The trip should take about an hour." */
 const NON_OBLIGATION = createPhrasePattern(`
   (?:not|never|may|might|sometimes|often|no one|nobody) (?:needs?|ha(?:ve|s)) to, sometimes (?:\\S+ ){1,2}${OBLIGATION},
   (?:must|should) (?:be|feel) ${DEGREE_ADVERBS}${FEELING}, (?:needs?|ha(?:ve|s)) to be (?:\\w+ed|cut),
@@ -69,12 +32,13 @@ const NON_OBLIGATION = createPhrasePattern(`
 `);
 
 const READER_CAN = new RegExp(`${READER} (?:can|could) (?!not\\b)`);
-/** "I can" for a perception or a skill, not for a choice. */
+/** "I can" for a perception or a skill, not for a choice: "I can see a poster." */
 const ABILITY = createPhrasePattern(`
   can ${ADVERB}(?:see|hear|smell|feel(?! it with)|taste the|reach|notice|expect), can (?:already|now),
   can (?:be|get) ${DEGREE_ADVERBS}(?!calm)${FEELING}, all by myself, all the way to, without (?:any )?help,
   \\w+(?<!rath)er than, (?:very|really|so) (?:fast|high|well|far), (?<!right |for )now$,
-  can (?:swim|ride a|spell|tie|climb(?! down| out| off)|run fast|jump over|write my name|lift|read (?:chapter|long|big)|count to (?:a |one )?(?:hundred|100)$)
+  can (?:swim|ride a|spell|tie|climb(?! down| out| off)|run fast|jump over|write my name|lift),
+  can (?:read (?:chapter|long|big)|count to (?:a |one )?(?:hundred|100)$)
 `);
 
 const CONDITION = /\b(?:when|whenever|if|until|instead of)\b/;
@@ -83,40 +47,91 @@ const CONDITIONAL_RESPONSE = new RegExp(
   `^(?:(?:i|we) ${ADVERB}${COPING_ACTION}|i will (?:go|sit|stand|leave|come|move|take|do|walk))\\b`,
 );
 
+/** "Please wait." "Do not run." */
+const REQUEST = /^(?:please|let us|do not|never \w+(?<!ed|en))\b| please$/;
+/** "No pushing." "No phones at the table." */
+const PROHIBITION = /^no (?:(?:more )?\w+ing\b(?! is| will)|\w+ (?:at|in|on|during|near) (?:the )?\w+$)/;
+/** "Hands to myself." */
+const BODY_CUE = /^(?:hands|feet|eyes|voices?) (?:to|on|off|down|up)\b/;
+/** "Walking feet in the hall." */
+const MANNER_CUE = /^(?:quiet|gentle|kind|walking|inside|listening) (?:hands|feet|voices?|ears)(?:$|,| only| in| with)/;
+/** "Sam will try to wait." */
+const PLANNED_EFFORT = new RegExp(`\\b(?:${WILL}|can|could|may|might) ${ADVERB}${EFFORT}\\b`);
+/** "I do my best to listen." */
+const HABITUAL_EFFORT = new RegExp(
+  `${READER} ${ADVERB}(?:try|do (?:my|our) best|promise|(?:plan|agree|remember) to|make sure)\\b`,
+);
+/** "I am working on sharing." "I keep my hands to myself." */
+const ONGOING_EFFORT = new RegExp(
+  `${READER} (?:(?:am|are) (?:working on \\w+ing|trying to)|keep (?:\\S+ ){2,4}to (?:myself|ourselves))\\b`,
+);
+/** "I will use a quiet voice." "I will play quietly." */
+const PLANNED_CONDUCT = new RegExp(
+  `${READER} ${WILL} ${ADVERB}(?:${COPING_ACTION}|${CONDUCT}|(?:\\S+ ){0,6}${MANNER})\\b`,
+);
+/** "I will" before any verb but an `EVENT`: "I will tiptoe." */
+const PLANNED_ACTION = new RegExp(`^i will (?!(?:not |never )?${ADVERB}${EVENT}\\b)`);
+/** "I may ask for more time." */
+const OPTIONAL_RESPONSE = new RegExp(`${READER} (?:may|might) ${ADVERB}(?:${COPING_ACTION}|choose|bring)\\b`);
+/** "We do not hit." */
+const DENIED_MISCONDUCT = new RegExp(
+  `${READER} (?:(?:do|can|will) not|(?:will )?never|(?:am|are) not going to) ${MISCONDUCT}\\b`,
+);
+/** "I always hold a hand." */
+const FIXED_RULE = new RegExp(`${READER} (?:always|will not|will never) (?:${COPING_ACTION}|${CONDUCT})\\b`);
+/** With these, a one-word subject is not a name: "Music can help." */
+const ACTION_OF_THING = joinAlternatives('help(?! me| by), look \\w+$, carry, dry, show up, only');
+const SUGGESTED_ACTION = joinAlternatives(`
+  ${COPING_ACTION}, ${CONDUCT}, remind, pick, wear, sit, go, set, play, watch, read, rest, draw, stand
+`);
+/** "Dad can remind me." "Ava can choose a video." */
+const SUGGESTION_FOR_OTHER = new RegExp(
+  `^(?:${HELPER}|${NAME}|(?:mrs?|ms|miss) \\S+) (?:can|could) ${ADVERB}(?!${ACTION_OF_THING})${SUGGESTED_ACTION}\\b`,
+);
+/** "Priya will ask for help." */
+const NAMED_READER_PLAN = new RegExp(
+  `^(?!${FAMILY_MEMBER} |s?he )${NAME} ${WILL} ${ADVERB}(?:${COPING_ACTION}|wait|not ${MISCONDUCT})\\b(?!.*\\b(?:me|my|us)\\b)`,
+);
+/** "My teacher will give me a warning." */
+const HELPER_PLAN = new RegExp(
+  `^${HELPER} will (?:remind|warn|give me (?:\\S+ ){1,3}(?:warning|reminder)|help me (?:to |by )?(?:remember|calm|stay|\\w+ing))\\b`,
+);
+/** "Ava can wiggle her toes." */
+const NAMED_READER_OPTION = new RegExp(
+  `^${NAME} (?:can|could) (?!see|hear|feel|reach|tie|be)\\w+ (?:\\w+ )?(?:his|her|my) `,
+);
+/** "One thing I can do is count." */
+const INTRODUCED_OPTION =
+  /\b(?:things?|something|ways?|what|all) (?:that )?(?:i|we) (?:can|could) (?:do|try|say|use)\b/;
+/** "My job is to listen." */
+const STATED_DUTY = /\b(?:(?:my|our|your) (?:\w+ )?(?:job|goal|plan)|rule) is (?:to|\w+ing|no|that)\b/;
+/** "Another choice is to walk away." */
+const STATED_OPTION =
+  /\b(?:one|another|\w+ good) (?:option|choice|idea|way|thing)(?: to(?: \w+){1,4})? is (?:to|\w+ing)\b/;
+/** "It helps to breathe slowly." */
+const IMPERSONAL_ADVICE = /^it (?:helps|(?:can|may|might) help|is best|would be (?:good|best|better)) to\b/;
+
 const DIRECTIVE_PATTERNS = [
-  // "Do not run." "No pushing." "No phones at the table."
-  /^(?:please|let us|do not|never \w+(?<!ed|en))\b| please$/,
-  /^no (?:(?:more )?\w+ing\b(?! is| will)|\w+ (?:at|in|on|during|near) (?:the )?\w+$)/,
-  // "Hands to myself." "Walking feet in the hall."
-  /^(?:hands|feet|eyes|voices?) (?:to|on|off|down|up)\b/,
-  /^(?:quiet|gentle|kind|walking|inside|listening) (?:hands|feet|voices?|ears)(?:$|,| only| in| with)/,
-  // "Sam will try to wait." "I am working on sharing."
-  new RegExp(`\\b(?:${WILL}|can|could|may|might) ${ADVERB}${EFFORT}\\b`),
-  new RegExp(`${READER} ${ADVERB}(?:try|do (?:my|our) best|promise|(?:plan|agree|remember) to|make sure)\\b`),
-  new RegExp(`${READER} (?:(?:am|are) (?:working on \\w+ing|trying to)|keep (?:\\S+ ){2,4}to (?:myself|ourselves))\\b`),
-  // "I will use a quiet voice." "I will play quietly." "I may ask for more time."
-  new RegExp(`${READER} ${WILL} ${ADVERB}(?:${COPING_ACTION}|${CONDUCT}|(?:\\S+ ){0,6}${MANNER})\\b`),
-  new RegExp(`^i will (?!(?:not |never )?${ADVERB}${EVENT}\\b)`),
-  new RegExp(`${READER} (?:may|might) ${ADVERB}(?:${COPING_ACTION}|choose|bring)\\b`),
-  // "We do not hit." "I always hold a hand."
-  new RegExp(`${READER} (?:(?:do|can|will) not|(?:will )?never|(?:am|are) not going to) ${MISCONDUCT}\\b`),
-  new RegExp(`${READER} (?:always|will not|will never) (?:${COPING_ACTION}|${CONDUCT})\\b`),
-  // "Dad can remind me." "Ava can choose a video." "Priya will ask for help."
-  new RegExp(
-    `^(?:${HELPER}|${NAME}|(?:mrs?|ms|miss) \\S+) (?:can|could) ${ADVERB}(?!help(?! me| by)|look \\w+$|carry|dry|show up|only)(?:${COPING_ACTION}|${CONDUCT}|remind|pick|wear|sit|go|set|play|watch|read|rest|draw|stand)\\b`,
-  ),
-  new RegExp(
-    `^(?!${FAMILY_MEMBER} |s?he )${NAME} ${WILL} ${ADVERB}(?:${COPING_ACTION}|wait|not ${MISCONDUCT})\\b(?!.*\\b(?:me|my|us)\\b)`,
-  ),
-  new RegExp(
-    `^${HELPER} will (?:remind|warn|give me (?:\\S+ ){1,3}(?:warning|reminder)|help me (?:to |by )?(?:remember|calm|stay|\\w+ing))\\b`,
-  ),
-  new RegExp(`^${NAME} (?:can|could) (?!see|hear|feel|reach|tie|be)\\w+ (?:\\w+ )?(?:his|her|my) `),
-  // "One thing I can do is count." "My job is to listen."
-  /\b(?:things?|something|ways?|what|all) (?:that )?(?:i|we) (?:can|could) (?:do|try|say|use)\b/,
-  /\b(?:(?:my|our|your) (?:\w+ )?(?:job|goal|plan)|rule) is (?:to|\w+ing|no|that)\b/,
-  /\b(?:one|another|\w+ good) (?:option|choice|idea|way|thing)(?: to(?: \w+){1,4})? is (?:to|\w+ing)\b/,
-  /^it (?:helps|(?:can|may|might) help|is best|would be (?:good|best|better)) to\b/,
+  REQUEST,
+  PROHIBITION,
+  BODY_CUE,
+  MANNER_CUE,
+  PLANNED_EFFORT,
+  HABITUAL_EFFORT,
+  ONGOING_EFFORT,
+  PLANNED_CONDUCT,
+  PLANNED_ACTION,
+  OPTIONAL_RESPONSE,
+  DENIED_MISCONDUCT,
+  FIXED_RULE,
+  SUGGESTION_FOR_OTHER,
+  NAMED_READER_PLAN,
+  HELPER_PLAN,
+  NAMED_READER_OPTION,
+  INTRODUCED_OPTION,
+  STATED_DUTY,
+  STATED_OPTION,
+  IMPERSONAL_ADVICE,
 ];
 
 /** Whether a sentence suggests or demands a response. Both arguments are normalized. */

@@ -21,3 +21,6 @@ export const PARTICLES = createWordSet('up down out off away back still together
 export const SUBORDINATORS = createWordSet(`
   when whenever if while until unless because so although though since once where what who which how why whether
 `);
+
+/** A regular expression source. */
+export const POSSESSIVE = '(?:my|your|his|her|our|their)';

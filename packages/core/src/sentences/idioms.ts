@@ -1,8 +1,11 @@
-const POSSESSIVE = '(?:my|your|his|her|our|their)';
+import { POSSESSIVE } from './function-words.ts';
+import { createPhrasePattern } from './words.ts';
+
+/** Follows a linking verb: "It is a piece of cake", but not "I eat a piece of cake". */
 const BE = "(?<=(?:\\b(?:am|is|are|was|were|be|feels?|feeling)|'s|'m|'re) )";
 
-/** Each row is a regular expression source and, where it fits every sentence, the literal wording. */
-export const IDIOMS: [pattern: string, literalWording?: string][] = [
+/** Idioms whose literal wording fits every sentence. Each pattern is a regular expression source. */
+export const LITERAL_WORDINGS: [pattern: string, literalWording: string][] = [
   [
     `(?<!\\bthere(?: is| was| will be|'s) )${BE}(?:a piece of cake|a breeze|a walk in the park|(?:as )?easy as pie)`,
     'easy',
@@ -19,14 +22,11 @@ export const IDIOMS: [pattern: string, literalWording?: string][] = [
   ['once in a blue moon', 'once in a while'],
   ['(?<=\\b(?:sleeps?|slept) )like a (?:log|baby|rock)', 'well'],
   ['(?:as )?quiet as (?:a mouse|mice)', 'very quiet'],
-  ['(?:as )?(?:good as gold|busy as a bee|cool as a cucumber|snug as a bug|right as rain|fit as a fiddle)'],
   [`hold ${POSSESSIVE} horses|(?:sit|hang) tight`, 'wait'],
   ['keep an eye on', 'watch'],
   ['keeps an eye on', 'watches'],
-  [`(?:keeps?|keeping|kept) (?:an eye (?:on|out)|${POSSESSIVE} eyes peeled)`],
   ['hit the (?:hay|sack)', 'go to bed'],
   ['hit the road', 'leave'],
-  ['hit(?:s|ting)? the (?:hay|sack|road|books|roof(?! of))'],
   ['hang in there', 'keep trying'],
   [`keep ${POSSESSIVE} cool`, 'stay calm'],
   ['chill out|take a chill pill|take it easy', 'relax'],
@@ -37,42 +37,69 @@ export const IDIOMS: [pattern: string, literalWording?: string][] = [
   ['call it a (?:day|night)|cut it out(?! with| of)|knock it off', 'stop'],
   ['give it a (?:shot|go|whirl)', 'try it'],
   ['lend a hand', 'help'],
-  ['(?:lend|give)s? (?:\\w+ ){0,2}a hand(?! towel| stamp| signal)'],
   ['(?<!\\b(?:I|may|might|can|could|they|people) )break a leg', 'good luck'],
-  [`butterflies in ${POSSESSIVE} (?:stomach|tummy|belly)|(?:gets?|got|ha(?:ve|s)|gives? me) butterflies`],
-  [`(?:los(?:e|es|ing|t)|blows?|blew|flips?) ${POSSESSIVE} (?:cool|head|mind|marbles|top|lid|temper)`],
-  [`(?:holds?|holding|cat got) ${POSSESSIVE} (?:tongue|horses)|(?:zips?|buttons?) ${POSSESSIVE} (?:lips?|mouth)`],
-  [`ants in ${POSSESSIVE} pants|frog in ${POSSESSIVE} throat|head in the clouds|eyes in the back of`],
-  [`keeps? ${POSSESSIVE} chin up|pulls? ${POSSESSIVE} leg(?! up| out| in)|pull (?:my|your|him|her)self together`],
-  [`on ${POSSESSIVE} nerves|out of ${POSSESSIVE} skin|${POSSESSIVE} thinking caps?|top of ${POSSESSIVE} lungs`],
-  [`(?:cry|cries|cried|laughs?|screams?) ${POSSESSIVE} (?:eyes|heart|head) (?:out|off)|breaks? ${POSSESSIVE} heart`],
-  ['driv(?:es?|ing) (?:\\w+ ){1,2}(?:crazy|nuts|bananas|up the wall)|(?:go(?:es|ing)?|went) (?:bananas|nuts)'],
-  ['(?:gets?|getting|got) (?:cold feet|the hang of|the ball rolling|carried away|a move on|a kick out of)'],
-  ['(?:go(?:es|ing)?|went) (?:with the flow|the extra mile)|rolls? with the punches|plays? it by ear'],
-  ['(?:blow|let)(?:s|t?ing)? off (?:some )?steam|bounc(?:es?|ing) off the walls|fl(?:y|ies) off the handle'],
-  ['spill(?:s|ed|ing)? the beans|cat out of the bag|breaks? the ice|bites? the bullet|throws? in the towel'],
-  ['ha(?:ve|s|d|ving) a (?:blast|whale of a time|heart of gold|sweet tooth)|time (?:flies|will fly)|kill time'],
-  [
-    `pulls? ${POSSESSIVE} socks up|bit(?:es?|ing) ${POSSESSIVE} tongue|ha(?:ve|s) ${POSSESSIVE} hands full|puts? ${POSSESSIVE} foot down`,
-  ],
-  [
-    `heart (?:is in ${POSSESSIVE} (?:mouth|throat)|sinks|skips)|blood boils?|(?:stomach|tummy) (?:is )?in knots|takes? ${POSSESSIVE} mind off`,
-  ],
-  [
-    'out of steam|wraps? it up(?! in)|(?:sees?|seeing) red(?= when|\\W*$)|cracks? (?:me )?up|ball is in|rings? a bell(?=\\W*$)',
-  ],
-  [
-    'pipe down|knock (?:my|your) socks off|easy[ -]peasy|no sweat|hold the fort|sleep on it|a pain in the neck|wild goose chase',
-  ],
-  [
-    'elephant in the room|beat around the bush|back to square one|a rain check|in over my head|the bright side|a grain of salt',
-  ],
-  ['(?:scared|bored) to death|(?:head|brain|I) (?:will|might|may|could) explode|a million (?:times|years)|takes? ages'],
-  ['(?:happy|cool|snug|sick|hungry|strong|brave|light|still|fast|slow|quick) as an? \\w+'],
-  [`${BE}a blast(?=\\W*$)|(?:day|trip|visit|time|week) (?:will )?fl(?:y|ies) by|best behaviou?r`],
-  ['in the same boat|on the same page|out of the blue|the last straw|on thin ice|on pins and needles|on eggshells'],
-  ['an arm and a leg|eat a horse|over spil(?:t|led) milk|wrong side of the bed|the end of the world|sees? eye to eye'],
-  [
-    `not ${POSSESSIVE} cup of tea|apple of \\S+ eye|couch potato|the cold shoulder|(?:learns?|me) the ropes|a fish out of water`,
-  ],
 ];
+
+const GET = '(?:gets?|getting|got)';
+const GO = '(?:go(?:es|ing)?|went)';
+const HAVE = 'ha(?:ve|s|d|ving)';
+const KEEP = '(?:keeps?|keeping|kept)';
+/** Follows a stem, which has no final "e": "pull" gives "pulls", "pulled" and "pulling"; "los" gives "lose". */
+const ENDING = '(?:e?s?|[pt]?(?:ed|ing))';
+
+const BODY_IDIOMS = `
+  butterflies in ${POSSESSIVE} (?:stomach|tummy|belly), (?:${GET}|${HAVE}|gives? me) butterflies,
+  ants in ${POSSESSIVE} pants, frog in ${POSSESSIVE} throat, (?:stomach|tummy) (?:is )?in knots, blood boils?,
+  ${KEEP} (?:an eye (?:on|out)|${POSSESSIVE} (?:eyes peeled|eyes? on the ball|chin up|fingers crossed)),
+  eyes in the back of, sees? eye to eye,
+  apple of \\S+ eye, head in the clouds, in over my head, (?:head|brain|I) (?:will|might|may|could) explode,
+  (?:(?:hold|bit)${ENDING}|cat got) ${POSSESSIVE} tongue, (?:zip|button)${ENDING} ${POSSESSIVE} (?:lips?|mouth),
+  (?:lend|giv)${ENDING} (?:\\w+ ){0,2}a hand(?! towel| stamp| signal), ${HAVE} ${POSSESSIVE} hands full,
+  pull${ENDING} ${POSSESSIVE} leg(?! up| out| in), put${ENDING} ${POSSESSIVE} foot down, ${GET} cold feet,
+  an arm and a leg, the cold shoulder, a pain in the neck, on ${POSSESSIVE} nerves, out of ${POSSESSIVE} skin,
+  top of ${POSSESSIVE} lungs, (?:cry|cri|laugh|scream)${ENDING} ${POSSESSIVE} (?:eyes|heart|head) (?:out|off),
+  break${ENDING} ${POSSESSIVE} heart, heart (?:is in ${POSSESSIVE} (?:mouth|throat)|sinks|skips),
+  ${HAVE} a (?:heart of gold|sweet tooth), play${ENDING} it by ear
+`;
+const FEELING_IDIOMS = `
+  (?:(?:los|blow|flip)${ENDING}|lost|blew) ${POSSESSIVE} (?:cool|head|mind|marbles|top|lid|temper),
+  ${KEEP} ${POSSESSIVE} cool, pull${ENDING} (?:my|your|him|her)self together, tak${ENDING} ${POSSESSIVE} mind off,
+  driv${ENDING} (?:\\w+ ){1,2}(?:crazy|nuts|bananas|up the wall), ${GO} (?:bananas|nuts),
+  (?:blow|let)${ENDING} off (?:some )?steam, out of steam, bounc${ENDING} off the walls, fl(?:y|ies) off the handle,
+  ${GET} (?:carried away|a kick out of), ${HAVE} a (?:blast|whale of a time), ${BE}a blast(?=\\W*$),
+  (?:sees?|seeing) red(?= when|\\W*$), crack${ENDING} (?:me )?up, knock${ENDING} ${POSSESSIVE} socks off,
+  (?:scared|bored) to death, on pins and needles, on eggshells, wrong side of the bed, not ${POSSESSIVE} cup of tea,
+  a fish out of water, eat a horse, over spil(?:t|led) milk, the end of the world, the last straw, the bright side,
+  end of ${POSSESSIVE} (?:rope|tether)
+`;
+const ACTION_IDIOMS = `
+  hold${ENDING} (?:${POSSESSIVE} horses|the fort), hit${ENDING} the (?:hay|sack|road|books|(?:roof|ceiling)(?! of)),
+  mak${ENDING} a scene, giv${ENDING} it ${POSSESSIVE} best shot,
+  ${GET} (?:the hang of|the ball rolling|a move on), ${GO} (?:with the flow|the extra mile),
+  roll${ENDING} with the punches, spill${ENDING} the beans, cat out of the bag, break${ENDING} the ice,
+  bit${ENDING} the bullet, throw${ENDING} in the towel, pull${ENDING} ${POSSESSIVE} socks up,
+  wrap${ENDING} it up(?! in), beat${ENDING} around the bush, (?:learn${ENDING}|me) the ropes, pipe down, sleep on it,
+  ${POSSESSIVE} thinking caps?, back to square one, best behaviou?r
+`;
+const TIME_IDIOMS = `
+  time (?:flies|will fly), (?:day|trip|visit|week) (?:will )?fl(?:y|ies) by, kill${ENDING} time, tak${ENDING} ages,
+  a million (?:times|years), out of the blue, a rain check, crack of dawn
+`;
+const OTHER_IDIOMS = `
+  easy[ -]peasy, no sweat, rings? a bell(?=\\W*$), ball is in ${POSSESSIVE} court, wild goose chase, couch potato,
+  elephant in the room, with a grain of salt, in the same boat, on the same page, on thin ice
+`;
+const SIMILES = `
+  (?:happy|cool|snug|sick|hungry|strong|brave|light|still|fast|slow|quick|busy|fit) as an? \\w+, good as gold,
+  right as rain
+`;
+
+export const IDIOM = createPhrasePattern(
+  ...LITERAL_WORDINGS.map(([pattern]) => pattern),
+  BODY_IDIOMS,
+  FEELING_IDIOMS,
+  ACTION_IDIOMS,
+  TIME_IDIOMS,
+  OTHER_IDIOMS,
+  SIMILES,
+);

@@ -24,24 +24,28 @@ const LIKE_VERB = `(?<=\\b${joinAlternatives(`
 export const REPORTED_THOUGHT =
   /^(?:(?!(?:is|are|am|to|can|will|let|should|must|stop)\b)\S+ ){1,4}(?:knows?|thinks?|believes?|understands?|hopes?|wonders?|wants?|wish(?:es)?) /;
 
-export const PERSPECTIVE_PATTERNS = [
-  // Feelings and wishes
-  createPhrasePattern(`
-    feels?, felt, feelings?, likes, liked, ${LIKE_VERB}, (?:love|adore|hate|dislike|hope|appreciate|admire)[sd]?,
-    (?:enjoy|regret|want|trust|dread|fear)(?:s|ed)?, prefers?, wish(?:es|ed)?,
-    miss(?:es|ed)?(?! (?:the|a|my) (?:bus|ball|train|stop|turn))(?<!^miss), worr(?:y|ies), cares? about,
-    not (?:mind|care), would rather, a (?:big )?fan of, looks? forward, looking forward, can not (?:wait|stand),
-    favou?rite(?:$| \\w+ is| \\w+ of| \\w+$), (?:has|have|having) (?:\\w+ ){0,2}(?:fun|a (?:hard|good|great) time)
-  `),
-  // Thoughts and knowledge
-  createPhrasePattern(`
-    (?:think|know|understand|remember|forget|wonder|expect|notice|imagine|believe|reali[sz]e)s?, thought, knew,
-    thinking, wondering, hoping, opinions?, not mean to, gets? used to
-  `),
-  // Sensations
-  createPhrasePattern(`
-    (?:hurt|tickle|sting|ache|itch|bother|annoy|scare|startle|frighten|overwhelm|confuse|frustrate)s?,
-    (?:upset|surprise|calm|comfort|relax|excite|embarrass|soothe)s? (?:me|him|her|us|them|my|some)
-  `),
-  new RegExp(`\\b${LINKING_VERB} ${DEGREE_ADVERBS}(?:\\w+ (?:and|or) )?(?:${FEELING}|${IMPRESSION})(?![\\w-])`),
-];
+/** "Jonah loves the window seat." In "The doctor feels my tummy", the verb means touching. */
+const FEELING_OR_WISH = createPhrasePattern(`
+  feels?(?! my | the ), (?:i|we|you) (?:\\w+ )?feel, felt, feelings?,
+  likes, liked, ${LIKE_VERB}, (?:love|adore|hate|dislike|hope|appreciate|admire)[sd]?,
+  (?:enjoy|regret|want|trust|dread|fear)(?:s|ed)?, prefers?, wish(?:es|ed)?,
+  miss(?:es|ed)?(?! (?:the|a|my) (?:bus|ball|train|stop|turn))(?<!^miss), worr(?:y|ies), cares? about,
+  not (?:mind|care), would rather, a (?:big )?fan of, looks? forward, looking forward, can not (?:wait|stand),
+  favou?rite(?:$| \\w+ is| \\w+ of| \\w+$), (?:has|have|having) (?:\\w+ ){0,2}(?:fun|a (?:hard|good|great) time)
+`);
+/** "Grandpa remembers." */
+const THOUGHT = createPhrasePattern(`
+  (?:think|know|understand|remember|forget|wonder|expect|notice|imagine|believe|reali[sz]e)s?, thought, knew,
+  thinking, wondering, hoping, opinions?, not mean to, gets? used to
+`);
+/** "Loud bells hurt my ears." */
+const SENSATION = createPhrasePattern(`
+  (?:hurt|tickle|sting|ache|itch|bother|annoy|scare|startle|frighten|overwhelm|confuse|frustrate)s?,
+  (?:upset|surprise|calm|comfort|relax|excite|embarrass|soothe)s? (?:me|him|her|us|them|my|some)
+`);
+/** "Ava is afraid." "Waiting gets boring." */
+const LINKED_FEELING = new RegExp(
+  `\\b${LINKING_VERB} ${DEGREE_ADVERBS}(?:\\w+ (?:and|or) )?(?:${FEELING}|${IMPRESSION})(?![\\w-])`,
+);
+
+export const PERSPECTIVE_PATTERNS = [FEELING_OR_WISH, THOUGHT, SENSATION, LINKED_FEELING];

@@ -1,6 +1,7 @@
 /** A bound, so that an unclosed quotation mark does not capture the rest of a text. */
 export const MAX_QUOTATION_LENGTH = 180;
 
+/** "Stop", 'Don't' or «Stop». A mark that follows a letter or digit is an apostrophe or an inch sign. */
 const QUOTATION = new RegExp(
   [
     `(?<![\\p{L}\\p{N}])["“„](?!\\s)[^"“”]{1,${MAX_QUOTATION_LENGTH}}["”“]`,

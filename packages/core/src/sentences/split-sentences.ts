@@ -7,6 +7,7 @@ export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const TERMINATOR = '[.!?…‼⁉。｡！？؟۔।॥።։။។]+|(?<=\\p{sc=Greek})[;\\u037e]';
 const CLOSING_MARKS = `(?:["'”’)\\]」』）]|\\s?»|“(?!\\S))*`;
 const TRAILING_EMOJI = '(?:\\s?(?:\\p{Extended_Pictographic}[\\p{Emoji_Modifier}\\ufe0f\\u200d]*|[:;]-?[()D](?!\\S)))*';
+/** A candidate ending, such as `!” 🎉`. Group 1 is the terminator, and group 2 holds the closing marks. */
 const SENTENCE_END = new RegExp(`((?:\\. ){2,3}\\.|${TERMINATOR})(${CLOSING_MARKS})${TRAILING_EMOJI}`, 'gu');
 const INLINE_ITEM_NUMBER = /\s\d{1,2}[.)]\s(?=\p{L})/gu;
 const CONTEXT_LENGTH = 60;
@@ -41,7 +42,10 @@ const TIME_QUALIFIER = /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|[ECMP][SD
 /** As in "At 8 a.m. I leave." */
 const OPENING_TIME = /(?:^|[.!?] )(?:at|by|around|after|before) [\d:]+ ?[ap]\.m$/i;
 const INITIALS = /^(?:\p{L}\.)*[\p{Lu}\p{Ll}]$/u;
+/** The text before the period of "am 3. Mai". */
 const GERMAN_ORDINAL = /\b(?:(?<!\bi )am|im|vom|zum|zur|der|die|das|den|dem|mein\w*) \d{1,2}$/i;
+/** A letter that is a label, not an initial: "Room B". */
+const LETTER_LABEL = /\b(?:room|plan|gate|row|class|letter|vitamin|group) \w$/i;
 
 function isFinalPeriod(textBefore: string, textAfter: string): boolean {
   const word = /[\p{L}\p{M}\p{N}.'’°]*$/u.exec(textBefore)?.[0] ?? '';
@@ -53,7 +57,7 @@ function isFinalPeriod(textBefore: string, textAfter: string): boolean {
   if (FINAL_ABBREVIATIONS.has(abbreviation)) {
     return /^(?:\p{Lu}|(?:i|we)$)/u.test(nextWord) && !TIME_QUALIFIER.test(nextWord);
   }
-  if (abbreviation === 'i' || /\b(?:room|plan|gate|row|class|letter|vitamin|group) \w$/i.test(textBefore)) {
+  if (abbreviation === 'i' || LETTER_LABEL.test(textBefore)) {
     return true;
   }
   if (TITLES.has(abbreviation) || INITIALS.test(word)) {

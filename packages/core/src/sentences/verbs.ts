@@ -12,8 +12,8 @@ const PLAIN_VERBS = createWordSet(`
   mute need nod notice obey offer order organize pass pat pay pick pour pray prepare press pretend pull push put quit
   raise reach read recycle refuse relax remain remember remind remove repeat replace reply request respond return
   rinse rub save say scoop scoot scream scrub see select send settle shake share shave shout shut sing sit skip sniff
-  speak spend spin spit spread squeeze stack stand stay stir stomp stop straighten stretch suck swallow sweep swish
-  take talk teach tell thank think throw tickle tidy tie tilt try tuck turn unbuckle undress unpack unwrap
+  snuggle soak speak spend spin spit spread squeeze stack stand stay stir stomp stop straighten stretch suck swallow
+  sweep swish take talk teach tell thank think throw tickle tidy tie tilt try tuck turn unbuckle undress unpack unwrap
   unzip use wait wake want warn wash wear weigh whisper wiggle wipe wrap write yell
 `);
 
@@ -24,8 +24,8 @@ const AMBIGUOUS_VERBS = createWordSet(`
   float fly focus freeze guess hand head help hug jump kiss land laugh lift light line lock log mark measure mix open
   pack paint park pause pee peel pet pinch place plan play plug point poop pop post practice practise report respect
   rest ride ring rock roll rumble run scan scratch set shampoo shine show shower sign sip sleep slide slow smell smile
-  sneeze sort sound splash spray start step stick sting stroke swap swim swing switch tap taste text tip touch towel travel
-  trim trust type visit walk watch wave wet win wish work worry zip
+  sneeze sort sound splash spray start step stick sting stroke swap swim swing switch tap taste text tip touch towel
+  travel trim trust type visit walk warm watch wave wet win wish work worry zip
 `);
 
 const AUXILIARIES = createWordSet(`

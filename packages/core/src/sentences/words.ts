@@ -10,9 +10,9 @@ export function joinAlternatives(alternatives: string): string {
   return `(?:${alternatives.trim().split(/,\s+/).join('|')})`;
 }
 
-/** Creates a case-insensitive pattern that matches any of the comma-separated `phrases` as whole words. */
-export function createPhrasePattern(phrases: string): RegExp {
-  return new RegExp(`\\b${joinAlternatives(phrases)}(?!\\w)`, 'i');
+/** Creates a case-insensitive pattern that matches any phrase of the comma-separated `phraseLists` as whole words. */
+export function createPhrasePattern(...phraseLists: string[]): RegExp {
+  return new RegExp(`\\b(?:${phraseLists.map(joinAlternatives).join('|')})(?!\\w)`, 'i');
 }
 
 export function listWords(text: string): string[] {

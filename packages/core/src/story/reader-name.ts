@@ -32,11 +32,14 @@ const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\p{L}\\p{M}]`;
 const WORD_START = `(?<=(?<!${WORD_CHARACTER})[ובלמשوفبل]{0,2})`;
 const WORD_END = `(?=(s?)(?!${WORD_CHARACTER}|'t\\b))`;
 
+/** Initials ("a.j") or a word ("d'andre"). */
 const NAME_PART = /(?:\p{L}\. ?)+\p{L}(?!\p{L})|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:'\p{L}+)*/gu;
 /** A family name and a two-character given name, written without a space. */
 const CJK_FULL_NAME = /^[\p{sc=Han}\p{sc=Hangul}]{3,4}$/u;
+/** "may i play?" */
 const MODAL_QUESTION = /^(?:may|will) (?:i|we|you|he|she|they|it|there|the|my)\b[^.!,]*\?/;
 const CLAUSE_START = /(?:^|[.!?,] |\n|\b(?:when|if|then|because) )$/;
+/** "max hates" */
 const PERSON_PREDICATE = /^\w+ (?:is|has|hates|likes|loves|needs|wants|gets|goes|sits|feels|cries|doesn'?t)\b/;
 const CONTEXT_LENGTH = 120;
 
