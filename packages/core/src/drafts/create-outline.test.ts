@@ -26,10 +26,30 @@ test.each<[Partial<DraftAnswers>, string]>([
   [{ situation: 'interview', steps: ['shake hands'] }, 'I shake hands.'],
   [{ situation: 'school', steps: ['go by bus'] }, 'I go by bus.'],
   [{ situation: 'Diwali' }, 'This is what my story is about: Diwali.'],
+  [{ situation: 'how to share' }, 'This story is about how to share.'],
+  [{ situation: 'visit to the zoo' }, 'This story is about a visit to the zoo.'],
+  [{ situation: 'moving house' }, 'This story is about moving house.'],
+  [{ situation: 'grandpas funeral' }, "This story is about Grandpa's funeral."],
+  [{ place: 'kitchen table' }, 'I will be at the kitchen table.'],
+  [{ place: 'funeral home' }, 'This is where I will be: Funeral home.'],
+  [{ place: 'cvs' }, 'This is where I will be: CVS.'],
   [{ place: 'doctors office' }, "I will be at the doctor's office."],
   [{ place: 'bathroom' }, 'I will be in the bathroom.'],
   [{ people: ['mom and dr. lee'] }, 'Mom and Dr. Lee will be there.'],
   [{ people: ['me and my mom', 'nurse'] }, 'My mom, the nurse and I will be there.'],
+  [{ people: ['his sister', 'grandpa joe'] }, 'My sister and Grandpa Joe will be there.'],
+  [{ people: ['oliver', 'dog walker'] }, 'Oliver and the dog walker will be there.'],
+  [{ people: ['sam'], steps: ['play with sam'] }, 'I play with Sam.'],
+  [{ people: ['rose'], steps: ['smell a rose'] }, 'I smell a rose.'],
+  [{ steps: ['shoes off', 'wait'] }, 'Here is the first step: shoes off.'],
+  [{ steps: ['clip nails'] }, 'Here is one step: clip nails.'],
+  [{ steps: ['pajamas and brush teeth'] }, 'Here is one step: pajamas and brush teeth.'],
+  [{ steps: ['circle time'] }, 'It is circle time.'],
+  [{ steps: ['mom and dad leave on friday'] }, 'Mom and Dad leave on Friday.'],
+  [{ steps: ['the dentist polishes my teeth'] }, 'The dentist polishes my teeth.'],
+  [{ steps: ['Dr. Wu glues on the brackets'] }, 'Dr. Wu glues on the brackets.'],
+  [{ steps: ['drive there'] }, 'We drive there.'],
+  [{ steps: ['be brave'] }, 'I can be brave.'],
   [{ steps: ['sit in the big chair'] }, 'I sit in the big chair.'],
   [{ steps: ['I sit in the big chair', 'I wait'] }, 'First, I sit in the big chair.'],
   [{ steps: ['sit', '', 'dentist counts teeth'] }, 'Next, the dentist counts my teeth.'],
@@ -44,12 +64,28 @@ test.each<[Partial<DraftAnswers>, string]>([
   [{ hard: 'she hates the noise, Waiting' }, 'Waiting may feel hard.'],
   [{ hard: HARD_SUGGESTIONS.join(', ') }, 'Loud noises, bright lights and waiting may feel hard.'],
   [{ hard: HARD_SUGGESTIONS.join(', ') }, 'Being touched, new people and crowds may feel hard.'],
+  [{ hard: 'bright lights and crowds' }, 'Bright lights and crowds may feel hard.'],
+  [{ hard: 'change in routine' }, 'Change in routine may feel hard.'],
+  [{ helps: '5 minute warning' }, 'A 5 minute warning can help.'],
+  [{ helps: 'holding dads hand' }, "Holding Dad's hand can help."],
   [{ helps: 'headphones' }, 'Headphones can help.'],
   [{ helps: 'count to ten, look away' }, 'I can count to ten and look away.'],
   [{ helps: HELP_SUGGESTIONS.join(', ') }, 'A favorite toy, counting to ten and a timer can help.'],
   [{ helps: HELP_SUGGESTIONS.toReversed().join(', ') }, 'Taking a break, deep breaths and headphones can help.'],
 ])('turns %j into %j', (answers, expected) => {
   expect(listSentences(answers)).toContain(expected);
+});
+
+test('states the purpose of the story before a situation that is a sentence', () => {
+  expect(listSentences({ situation: 'I am getting braces' }).slice(0, 3)).toEqual([
+    'This is my story.',
+    'It helps me know what to expect.',
+    'I am getting braces.',
+  ]);
+});
+
+test.each(['n/a', 'nothing really', 'not sure yet'])('treats %j as a blank answer', (helps) => {
+  expect(listSentences({ helps })).toEqual(listSentences({}));
 });
 
 test('raises no tip in its own sentences', () => {

@@ -4,22 +4,17 @@ import { getPagesRatio } from '../sentences/sentence-ratio.ts';
 import { wrapSentence } from '../sentences/wrap-sentence.ts';
 import { createTitle } from './create-title.ts';
 import { DRAFT_LIMITS, type Draft, type DraftAnswers } from './draft-schema.ts';
+import { capitalizeNames, describePeople } from './outline/describe-people.ts';
+import { describePlace } from './outline/describe-place.ts';
+import { describeSteps } from './outline/describe-steps.ts';
 import { quoteAnswers } from './outline/quote-answers.ts';
-import {
-  describeHardParts,
-  describeHelps,
-  describePeople,
-  describePlace,
-  describeSituation,
-  describeSteps,
-} from './outline/sentence-frames.ts';
+import { describeHardParts, describeHelps, describeSituation } from './outline/sentence-frames.ts';
 import { tidyFragment } from './outline/tidy-fragment.ts';
 import { validateDraft } from './validate-draft.ts';
 
 type Pages = string[][];
 
 // The fixed sentences hold for any situation, so the outline invents no fact.
-const INTRODUCTION = 'It helps me know what to expect.';
 const DEFAULT_STEPS = [
   ['Things happen one step at a time.'],
   ['Some parts may be new to me.', 'It is okay to ask questions.'],
@@ -48,11 +43,10 @@ function describeAnswers({
 }: DraftAnswers): Pages {
   const hardParts = describeHardParts(hard);
   const helpSentences = describeHelps(helps);
-  const opening = [
-    [...describeSituation(situation), INTRODUCTION],
-    [...describePlace(place), ...describePeople(people)],
-  ].filter((sentences) => sentences.length > 0);
-  const stepSections = describeSteps(steps);
+  const opening = [describeSituation(situation), [...describePlace(place), ...describePeople(people)]].filter(
+    (sentences) => sentences.length > 0,
+  );
+  const stepSections = describeSteps(capitalizeNames(steps, people));
   const closing = [
     [...(hardParts.length > 0 ? hardParts : [DEFAULT_HARD_PART]), ACCEPTANCE],
     helpSentences.length > 1 || /\bask/i.test(helps) ? helpSentences : [...helpSentences, DEFAULT_HELP],

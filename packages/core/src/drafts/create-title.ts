@@ -4,7 +4,8 @@ import { STORY_LIMITS } from '../story/limits.ts';
 
 const DEFAULT_TITLE = 'My story';
 const ELLIPSIS = '…';
-const TRAILING_PUNCTUATION = /(?<!\.\p{L})[ .,;:。，、]+$/u;
+/** Spares the last period of "8 p.m." The bound keeps the search linear. */
+const TRAILING_PUNCTUATION = /(?<!\.\p{L})[ .,;:。，、]{1,120}$/u;
 
 /** A situation that exceeds `STORY_LIMITS.titleLength` is shortened at a clause or word, and ends in an ellipsis. */
 export function createTitle(situation: string): string {

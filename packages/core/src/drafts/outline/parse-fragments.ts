@@ -4,8 +4,9 @@ import { findBaseForm } from '../../sentences/verbs.ts';
 import { collapseWhitespace, joinAlternatives } from '../../sentences/words.ts';
 import { HARD_SUGGESTIONS, HELP_SUGGESTIONS } from '../answer-suggestions.ts';
 import { detectFragmentKind, type FragmentKind } from './detect-fragment-kind.ts';
+import { insertDeterminers } from './insert-determiners.ts';
 import { softenCommands } from './soften-commands.ts';
-import { insertDeterminers, lowercaseOpening, tidyFragment } from './tidy-fragment.ts';
+import { lowercaseOpening, tidyFragment } from './tidy-fragment.ts';
 
 /** Part of an answer, cased for use in mid-sentence and without a final period. */
 export interface Fragment {
@@ -14,7 +15,11 @@ export interface Fragment {
 }
 
 const MAX_ITEMS_PER_SENTENCE = 3;
-const NON_ANSWER = /^(?:n\/a|none|nothing|idk|tbd|not sure|(?:i )?don['’]?t know|[\s\p{P}]*)$/iu;
+/** "n/a", "nothing really", or punctuation alone. */
+const NON_ANSWER =
+  /^(?:(?:n\/?a|none|nothing|idk|tbd|no idea|not sure|(?:i )?don['’]?t know)(?: really| much| yet)?|[\s\p{P}]*)$/iu;
+/** Spares the last period of "8 p.m." The bound keeps the search linear. */
+const TRAILING_PUNCTUATION = /(?<!\.\p{L})[ .,;:!]{1,120}$/u;
 /** The outline adds its own. */
 const SEQUENCE_WORD = new RegExp(
   `^${joinAlternatives(`
@@ -32,6 +37,7 @@ const SUBJECTLESS_VERB = new RegExp(
   `)})(?= |$)`,
   'i',
 );
+/** "hides" in "gets angry and hides". */
 const SECOND_VERB =
   /(?<= (?:and|or|then) )(?:throws|hits|kicks|bites|cries|screams|yells|runs|hides|covers|gets|wants|refuses)\b/g;
 const FIRST_PERSON_VERBS: Record<string, string> = { has: 'have', is: 'am', "doesn't": "don't", 'doesn’t': 'don’t' };
@@ -63,12 +69,13 @@ function parseFragment(source: string): Fragment {
     // With a subject in front, the verb is not taken for a noun.
     return { kind, text: insertDeterminers(`I ${text}`).slice('I '.length) };
   }
-  return { kind, text: insertDeterminers(text) };
+  // Text of an unknown kind is shown as typed, since its grammar is not understood.
+  return { kind, text: kind === 'unknown' ? text : insertDeterminers(text) };
 }
 
 function splitAnswer(answer: string): string[] {
   return splitSentences(answer)
-    .map((sentence) => collapseWhitespace(sentence).replace(/(?<!\.\p{L})[ .,;:!]+$/u, ''))
+    .map((sentence) => collapseWhitespace(sentence).replace(TRAILING_PUNCTUATION, ''))
     .filter((sentence) => !NON_ANSWER.test(sentence));
 }
 

@@ -1,49 +1,44 @@
-import { isPluralNoun } from '../../sentences/clauses.ts';
-import { FEELING } from '../../sentences/feeling-words.ts';
-import {
-  DETERMINERS,
-  PARTICLES,
-  PREPOSITIONS,
-  SUBJECT_PRONOUNS,
-  SUBORDINATORS,
-} from '../../sentences/function-words.ts';
-import { findBaseForm, isAuxiliary, isBaseVerb, isGerund } from '../../sentences/verbs.ts';
-import { capitalizeText, createWordSet, joinAlternatives } from '../../sentences/words.ts';
-import { findDeterminer, isKnownNoun, isModifier } from './nouns.ts';
+import { findBaseForm, isBaseVerb } from '../../sentences/verbs.ts';
+import { capitalizeText, joinAlternatives } from '../../sentences/words.ts';
+import { findDeterminer } from './nouns.ts';
+import { isCommonWord, isFunctionWord } from './word-classes.ts';
 
+/** A family word used as a name: "mom", but not "my mom". */
 const FAMILY_NAME = new RegExp(
   `(?<!(?:\\b(?:my|his|her|our|their|your|the|a|new|step)|['’]s)[ -](?:\\w+ (?:and|or) )?)\\b${joinAlternatives(`
     mom, mommy, mum, mummy, mama, dad, daddy, papa, grandma, grandpa, granny, grandad, nana
   `)}\\b`,
   'g',
 );
-const FAMILY_POSSESSIVE =
-  /\b(mom|mum|dad|grandma|grandpa|nana|dentist|doctor|teacher|friend)s(?= (?:house|hand|lap|car|office|phone|room|chair)\b|(?<=\b(?:at|to) (?:mom|mum|dad|grand.a|nana)s)$)/gi;
+/** A person with a final "s", and the next word: "dads hand". */
+const PERSON_BEFORE_WORD = /\b(mom|mum|dad|grandma|grandpa|nana|dentist|doctor|teacher|friend)s(?= (\w+))/gi;
+/** Someone's home without its apostrophe: "at nanas". */
+const FAMILY_HOME = /(?<=\b(?:at|to) )(mom|mum|dad|grandma|grandpa|nana)s$/i;
+/** A title and the next word: "dr. lee", "with aunt jo". "I miss school" has no title. */
 const TITLED_NAME = /\b((?:dr|mrs?|ms)\b\.?|(?<=^|, |and |with )(?:miss|aunt|auntie|uncle|coach|nurse)\b) ?(\p{L}+)/giu;
-/** A determiner would change the meaning of these. */
-const FIXED_PHRASE =
-  /^(?:(?:shak|hold|join)\w* hands|by (?:bus|car|train|plane|boat|bike|taxi)|on (?:vacation|holiday))$/;
-const FEELING_WORD = new RegExp(`^${FEELING}$`);
-const OTHER_COMMON_WORDS = createWordSet(`
-  and or but not then sometimes maybe too very just only everyone everybody someone somebody something nobody
-`);
+const WEEKDAY = /\b(?:mon|tues|wednes|thurs|fri|satur|sun)day/g;
+/** In text without a lower-case letter, tells Caps Lock ("FIRE DRILL") from an acronym ("MRI"). */
+const CAPITALIZED_WORDS = /[A-Z]{5}|[A-Z]{2} [A-Z]{2}|^(?:MOM|MUM|DAD)$/;
+/** "its too loud", but not "its tail". */
+const ITS_AS_VERB = /\b(it)s(?= (?:too|so|very|really|just|only|an?|the|my|not|loud|time|over|done|ok|okay)\b)/gi;
+/** The second word has a capital too: "Park Road", but not "Call Mom". */
+const NAME_OPENING = /^\S+ (?!I\b|Mom|Mum|Dad|Grand|Dr|Mr|Ms)[A-Z]/;
 
-function isFunctionWord(word: string): boolean {
-  const wordSets = [DETERMINERS, PARTICLES, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS, OTHER_COMMON_WORDS];
-  return isAuxiliary(word) || wordSets.some((wordSet) => wordSet.has(word));
-}
-
-function isVerbForm(word: string): boolean {
-  return isBaseVerb(word) || isGerund(word) || findBaseForm(word) !== null;
+/** "Dads hand" is a possessive, but "friends play" is a plural. */
+function restorePossessive(match: string, person: string, nextWord: string): string {
+  const noun = nextWord.toLowerCase();
+  const isPossession = ['hand', 'lap'].includes(noun) || (findDeterminer(noun) !== undefined && !isBaseVerb(noun));
+  return isPossession ? `${person}'s` : match;
 }
 
 function capitalizeTitledName(match: string, title: string, name: string): string {
-  return isFunctionWord(name) || findBaseForm(name) ? match : `${capitalizeText(title)} ${capitalizeText(name)}`;
+  const isVerb = findBaseForm(name) !== null || /^(?:[Nn]urse|[Cc]oach) [a-z]+s$/.test(match);
+  return isFunctionWord(name) || isVerb ? match : `${capitalizeText(title)} ${capitalizeText(name)}`;
 }
 
 /** Repairs quick typing: "mom & dr. lee" becomes "Mom and Dr. Lee". */
 export function tidyFragment(fragment: string): string {
-  const isAllCapitals = /^[^\p{Ll}]*$/u.test(fragment) && /[A-Z]{5}|[A-Z]{2} [A-Z]{2}|^(?:MOM|MUM|DAD)$/.test(fragment);
+  const isAllCapitals = /^[^\p{Ll}]*$/u.test(fragment) && CAPITALIZED_WORDS.test(fragment);
   return (isAllCapitals ? fragment.toLowerCase() : fragment)
     .replace(/ [&+] /g, ' and ')
     .replace(/\bw\/ /gi, 'with ')
@@ -51,10 +46,12 @@ export function tidyFragment(fragment: string): string {
     .replace(/\b(do|does|did|is|ca|wo|has)nt\b/gi, "$1n't")
     .replace(/(?<=^| )im(?= )/gi, "I'm")
     .replace(/(?<=^| )i(?=[ '’]|$)/g, 'I')
-    .replace(/\b(it)s(?= (?:too|so|very|really|a|not|loud|time|over|done|ok|okay)\b)/gi, '$1 is')
+    .replace(ITS_AS_VERB, '$1 is')
     .replace(/\bipad\b/gi, 'iPad')
     .replace(/\b(?:ymca|mri|eeg|ekg|tsa)\b/gi, (acronym) => acronym.toUpperCase())
-    .replace(FAMILY_POSSESSIVE, "$1's")
+    .replace(PERSON_BEFORE_WORD, restorePossessive)
+    .replace(FAMILY_HOME, "$1's")
+    .replace(WEEKDAY, capitalizeText)
     .replace(FAMILY_NAME, capitalizeText)
     .replace(TITLED_NAME, capitalizeTitledName);
 }
@@ -62,73 +59,6 @@ export function tidyFragment(fragment: string): string {
 /** Undoes the keyboard's automatic capital, for use in mid-sentence. A word that may be a name keeps it. */
 export function lowercaseOpening(fragment: string): string {
   const word = /^[A-Z][a-z-]*\b/.exec(fragment)?.[0].toLowerCase() ?? '';
-  const isCommonWord =
-    isVerbForm(word) ||
-    isModifier(word) ||
-    isKnownNoun(word) ||
-    isKnownNoun(word.replace(/s$/, '')) ||
-    FEELING_WORD.test(word);
-  const opensName = /^\S+ (?!I\b|Mom|Mum|Dad|Grand|Dr|Mr|Ms)[A-Z]/.test(fragment);
-  const isLowercase = word !== 'i' && (isFunctionWord(word) || (isCommonWord && !opensName));
+  const isLowercase = word !== 'i' && (isFunctionWord(word) || (isCommonWord(word) && !NAME_OPENING.test(fragment)));
   return isLowercase ? word + fragment.slice(word.length) : fragment;
-}
-
-/** Returns the determiner for the noun phrase that opens `words`, if it needs one and its last word is certain. */
-function findMissingDeterminer(words: string[]): string | undefined {
-  if (words[0] === 'first' && /^(?:day|time|night|week)$/.test(words[1] ?? '')) {
-    return 'my';
-  }
-  const endIndex = words.findIndex((word) => !isModifier(word) && !isKnownNoun(word));
-  const phrase = endIndex === -1 ? words : words.slice(0, endIndex);
-  const nextWord = words[phrase.length] ?? ',';
-  if (/['’]s$/.test(nextWord)) {
-    return findDeterminer(nextWord.slice(0, -2));
-  }
-  const headNoun = phrase.at(-1) ?? '';
-  const isPredicate = findBaseForm(nextWord) !== null && !isModifier(headNoun) && !isKnownNoun(nextWord.slice(0, -1));
-  if (!isFunctionWord(nextWord) && !isPredicate && /\w/.test(nextWord) && !/^(?:cut|\w+ed)$/.test(nextWord)) {
-    return undefined;
-  }
-  const isNewThing = phrase[0] === 'new' && isKnownNoun(headNoun);
-  if (isNewThing) {
-    return isPluralNoun(headNoun) ? undefined : 'a';
-  }
-  const determiner = findDeterminer(headNoun);
-  if (determiner && /^(?:first|favou?rite)$/.test(phrase[0] ?? '')) {
-    return 'my';
-  }
-  return determiner === 'a' && /^[aeiox]/.test(phrase[0] ?? '') ? 'an' : determiner;
-}
-
-function canPrecedeNounPhrase(word: string | undefined, previousWord: string): boolean {
-  if (word === undefined || PREPOSITIONS.has(word) || ['up', 'off', 'down'].includes(word)) {
-    return true;
-  }
-  if (/^(?:gets|goes|turns|looks|feels|sounds)$/.test(word)) {
-    return false;
-  }
-  if (word === 'and') {
-    return isKnownNoun(previousWord) || isPluralNoun(previousWord);
-  }
-  return (
-    isVerbForm(word) && !isModifier(word) && !DETERMINERS.has(previousWord) && (!isKnownNoun(word) || word === 'visit')
-  );
-}
-
-/** Restores the determiners of note-style text: "dentist counts teeth" becomes "the dentist counts my teeth". */
-export function insertDeterminers(fragment: string): string {
-  const tokens = fragment.split(/(?=[ ,])/);
-  const words = tokens.map((token) => token.trim());
-  // "My" would be wrong in "she opens mouth".
-  const isThirdPerson = /\b(?:he|she|him|his|her)\b|\[name\]/i.test(fragment);
-  return tokens
-    .map((token, index) => {
-      const opensPhrase = canPrecedeNounPhrase(words[index - 1], words[index - 2] ?? '');
-      const isSecondAction = words[index - 1] === 'and' && isBaseVerb(words[index] ?? '');
-      const isFixedPhrase = FIXED_PHRASE.test(`${words[index - 1]} ${words[index]}`);
-      const determiner =
-        opensPhrase && !isSecondAction && !isFixedPhrase ? findMissingDeterminer(words.slice(index)) : undefined;
-      return determiner && !(determiner === 'my' && isThirdPerson) ? token.replace(/^ ?/, `$&${determiner} `) : token;
-    })
-    .join('');
 }
