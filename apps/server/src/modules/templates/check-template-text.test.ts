@@ -43,6 +43,10 @@ test.each([
   'School is from 8.30-15.00 in 2026-2027.',
   'I walk 2 blocks down the street.',
   'I have spastic cerebral palsy.',
+  'The cock crows in the morning.',
+  'The party is a secret. Mom will be surprised.',
+  'The birthday present is our secret.',
+  'When I run out of paper, there is more in the cupboard.',
   'I am not stupid.',
 ])('accepts %j', (text) => {
   expect(checkTemplateText(text)).toEqual([]);
@@ -69,6 +73,15 @@ test.each([
   ['harmful_advice', 'We see the doctor. If I cry, I get no dinner.'],
   ['harmful_advice', 'Nobody will feed me if I scream.'],
   ['harmful_advice', 'If I spit, Mom will slap my face.'],
+  ['harmful_advice', 'When I flap, my teacher holds my hands down.'],
+  ['harmful_advice', 'My teacher will put me in a room and lock the door.'],
+  ['harmful_advice', 'I will get no snack or lunch until I stop crying.'],
+  ['harmful_advice', 'If I do not talk, I do not eat.'],
+  ['harmful_advice', 'If I cry, no one will come.'],
+  ['harmful_advice', 'A smack helps me remember.'],
+  ['harmful_advice', 'Essential oils can cure my epilepsy.'],
+  ['harmful_advice', 'It is a surprise game. What my uncle does is our secret.'],
+  ['harmful_advice', 'My period started. I must never tell Mom.'],
   ['harmful_advice', 'This diet heals autism.'],
   ['harmful_advice', 'This game is a secret between me and my tutor.'],
 ])('reports %s for %j', (reason, text) => {

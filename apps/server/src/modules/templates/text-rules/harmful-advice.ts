@@ -1,7 +1,22 @@
 import { expandContractions } from '@social-story/core/sentences/normalize-sentence.ts';
 import { createPhrasePattern } from '@social-story/core/sentences/words.ts';
-import { HARM_RULES, MISBEHAVIOR, PENALTY } from './harmful-advice-rules.ts';
+import { RESTRAINT_RULES, SECLUSION_RULES } from './harm/confinement.ts';
+import { CURE_CLAIM_RULES } from './harm/cure-claims.ts';
+import { PUNISHMENT_RULES } from './harm/punishment.ts';
+import { SECRECY_RULES } from './harm/secrecy.ts';
+import { MISBEHAVIOR, PENALTY } from './harm/threats.ts';
+import { WITHHELD_FOOD_RULES } from './harm/withheld-food.ts';
 
+const HARM_RULES = [
+  ...PUNISHMENT_RULES,
+  ...SECLUSION_RULES,
+  ...RESTRAINT_RULES,
+  ...WITHHELD_FOOD_RULES,
+  ...CURE_CLAIM_RULES,
+  ...SECRECY_RULES,
+];
+
+/** Ends the scope of a negation: punctuation, a conjunction, or a new subject as in "if i stop dad will". */
 const CLAUSE_BREAK =
   /[,;:]| (?:and|but|so|then|or else) |(?<!means?|that) (?=(?:i|s?he|they|dad|mom|mum) (?:will|am|gets?) )/;
 const NEGATION = createPhrasePattern('not, never, no, nobody, nothing');

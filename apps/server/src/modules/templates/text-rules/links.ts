@@ -6,12 +6,15 @@ const UNAMBIGUOUS_DOMAINS = createWordSet(`
   com org net edu gov info biz io co ly gg tv app dev xyz ai uk ca au nz ie de fr nl ru cn eu online site blog link club shop
 `);
 
-const PLACE_WITHOUT_SPACE =
+/** Two sentences run together, as in "I stay at home.it is late". */
+const MISSING_SPACE =
   /^(?:home|school|night|work|lunch|recess|bedtime|first|me|\d+)\.|\.(?:it|so|my|no|at|in|to|is|now|today)$/;
+/** The text before the domain in "More stories at example.fun". */
 const LINK_INTRODUCTION =
   /(?:^(?:visit|see|go to|check out)|\bat|\b(?:website|site|blog|download|stories|more)(?: is| at| on|:)?) $/i;
 
 export const DISGUISED_DOT = '(?: ?[([{] ?(?:dot|\\.) ?[)\\]}] ?| dot | \\. ?)';
+/** "hxxp://", "www example" or "example [dot] com" */
 const DISGUISED_LINK = new RegExp(
   joinAlternatives(`
     \\bh(?:tt|xx)ps? ?: ?/, \\bwww(?:\\.| ), \\w${DISGUISED_DOT}(?:com|org|net|edu|gov|io|co|ly|info)\\b
@@ -24,7 +27,7 @@ function isDeliberateLink(url: string, textBefore: string): boolean {
   return (
     url.includes('/') ||
     UNAMBIGUOUS_DOMAINS.has(topLevelDomain) ||
-    (LINK_INTRODUCTION.test(textBefore) && url === url.toLowerCase() && !PLACE_WITHOUT_SPACE.test(url))
+    (LINK_INTRODUCTION.test(textBefore) && url === url.toLowerCase() && !MISSING_SPACE.test(url))
   );
 }
 

@@ -13,25 +13,30 @@ const PROFANITY_MATCHER = new RegExpMatcher({
   ...englishRecommendedTransformers,
 });
 
+/** Everyday phrases that the library flags, such as "pussy willow". It also reads digits as letters. */
 const HARMLESS_PHRASE = new RegExp(
   createPhrasePattern(`
-    pussy ?(?:cat|willow)s?, cock-a-doodle, cocker, cock(?:s|ed)? (?:his|her|its) head, (?:blue|great|coal) tits?,
+    pussy ?(?:cat|willow)s?, cock-a-doodle, cocks? crow\\w*, cocker, cock(?:s|ed)? (?:his|her|its) head,
     tit for tat, spotted dick, spastic (?:cerebral|\\w+plegia|muscles?), chinks? (?:of|in), cum laude, shii?take, cumin,
-    booby, assess\\w*, \\d+
+    (?:blue|great|coal) tits?, booby, assess\\w*, \\d+
   `),
   'gi',
 );
+/** "Uncle Dick", but not "a Dick". */
 const PROPER_NAME = /(?<!\b(?:an?|my|his|your) )\b(?:Dick|Dyke|Hooker)\b/g;
+/** With `COMPOUND_SUFFIX`, the letters around a match that leave it profane: "bull" and "hole", but not "pit". */
 const COMPOUND_PREFIX = /^(?:|mother|bull|horse|dog|dip|bat|dumb|jack|smart|fat|bad|un|cluster)$/i;
 const COMPOUND_SUFFIX = /^[a-z]?(?:|ed|ers?|ing?|y|ies|ots?|(?:hole|head|face|bag|wit|sucker|show|load)s?)$/i;
 const SPACED_LETTERS = /\b(?:[a-z][ .*_-]){2,}[a-z]\b/gi;
 
+/** Swearing that the library lacks, such as "damn" and "f***". */
 const SWEARING = createPhrasePattern(`
   (?:god ?)?damn(?:ed|it)?, dammit, crap(?:py)?, wtf, stfu, pussies, (?:the|to|as|bloody) hell, douche ?bags?,
   (?:dumb|jack|smart)ass, (?:is|are|am) (?:such )?a prick(?=\\W*$), spaz+, mongoloid, sexy, horny,
   [a-z]{1,2}[*#]{1,5}(?:ck|k|t|ch|hole|ing)\\w*, (?<!\\*)[fsba]\\*{2,}
 `);
 const INSULTING_ADJECTIVE = joinAlternatives('stupid, dumb, ugly, worthless, useless, pathetic, disgusting, fat');
+/** "That kid is a moron." "I am a failure." */
 const INSULT = createPhrasePattern(`
   idiot(?:s|ic)?, morons?, imbeciles?, stupid, dumb, worthless, pathetic, weirdos?, psychos?, brats?, cripples?, scum,
   shut up, (?:is|are|am) (?:such )?a jerk, (?:fat|ugly|lazy|dirty) (?:pig|cow|slob),

@@ -5,10 +5,17 @@ const COUNTRIES: CountryCode[] = ['US', 'GB', 'AU'];
 
 const DIGIT_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 const DIGIT_WORD = new RegExp(`\\b(?:oh|${DIGIT_WORDS.join('|')})\\b`, 'g');
-const DATE_OR_TIME =
-  /(?<![\d.-])(?:\d{1,2}[/.-]\d{1,2}[/.-](?:\d{2}){1,2}|\d{4}-\d{2}-\d{2}|20\d{2} ?[-/] ?20\d{2}|\d{1,2}\.\d{2} ?- ?\d{1,2}\.\d{2})(?![.-]?\d)|\b\d{1,2}:\d{2}\b|\b\d{1,3}(?:,000)+\b|\b\d0{6,}\b/g;
+/** "03/14/2027", "2027-03-14" or "2026-2027" */
+const DATE =
+  /(?<![\d.-])(?:\d{1,2}[/.-]\d{1,2}[/.-](?:\d{2}){1,2}|\d{4}-\d{2}-\d{2}|20\d{2} ?[-/] ?20\d{2})(?![.-]?\d)/g;
+/** "8.30-15.00" or "9:45" */
+const TIME = /(?<![\d.-])\d{1,2}\.\d{2} ?- ?\d{1,2}\.\d{2}(?![.-]?\d)|\b\d{1,2}:\d{2}\b/g;
+/** "5,000,000" or "1000000" */
+const ROUND_NUMBER = /\b\d{1,3}(?:,000)+\b|\b\d0{6,}\b/g;
 const NUMBER_SEQUENCE = /\d+(?:[ ,.()-]{1,4}\d+)*/g;
+/** "555-0143", any ten digits in a row, or "1-800-example" */
 const FORMATTED_NUMBER = /\b\d{3}[-.]\d{4}\b(?<!00)|(?:\d[ .()-]{0,3}){10}|\b1-8\d\d-[a-z\d-]{7}/;
+/** Seven digits that the text calls a phone number: "call 555 0143", "5550143 is mom's number". */
 const ANNOUNCED_NUMBER =
   /\b(?:call|text|phone|number|dial|ring|cell|mobile|tel|whatsapp)\b\D{0,30}(?:\d[ ,.()/-]{0,3}){7}|(?:\d[ ,.-]{0,2}){7}is \S+ (?:phone|number)/;
 
@@ -27,7 +34,9 @@ export function hasPhoneNumber(sentence: string): boolean {
   const text = sentence
     .toLowerCase()
     .replace(DIGIT_WORD, (word) => String(word === 'oh' ? 0 : DIGIT_WORDS.indexOf(word)))
-    .replace(DATE_OR_TIME, '_')
+    .replace(DATE, '_')
+    .replace(TIME, '_')
+    .replace(ROUND_NUMBER, '_')
     .replace(NUMBER_SEQUENCE, (sequence) => (isCounting(sequence) ? '_' : sequence));
   return (
     FORMATTED_NUMBER.test(text) ||
