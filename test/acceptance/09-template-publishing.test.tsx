@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createEmptyAnswers } from '@social-story/core/story/answers-schema.ts';
 import { screen } from '@testing-library/react-native';
 import { renderApp, type RenderedApp } from '../app/render-app.tsx';
-import { acceptRulesAndPublish, createKeyword, searchTemplates } from '../app/template-actions.ts';
+import { createKeyword } from '../app/publish-template.ts';
+import { acceptRulesAndPublish, searchTemplates } from '../app/template-actions.ts';
 import { pressButton } from '../app/user-actions.ts';
 import { createTestPage, createTestStory } from '../fakes/create-test-story.ts';
 

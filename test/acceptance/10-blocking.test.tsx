@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../app/render-app.tsx';
-import {
-  createKeyword,
-  listShownTemplateTitles,
-  publishFromNewAccount,
-  publishStory,
-  searchTemplates,
-} from '../app/template-actions.ts';
+import { createKeyword, publishFromNewAccount, publishStory } from '../app/publish-template.ts';
+import { listShownTemplateTitles, searchTemplates } from '../app/template-actions.ts';
 import { navigateBack, openTab, pressButton } from '../app/user-actions.ts';
 import { createTestStory } from '../fakes/create-test-story.ts';
 

@@ -1,22 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { maxBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const messagesSchema = z.array(
-  z.object({ to: z.array(z.object({ address: z.string() })), subject: z.string(), time: z.coerce.date() }),
+  z.object({ id: z.string(), to: z.array(z.object({ address: z.string() })), subject: z.string() }),
 );
 
 export function createUniqueEmail(): string {
   return `${randomUUID().slice(0, 13)}@example.com`;
 }
 
-/** The code in the newest message that the test server sent to `email`. */
+/** Returns the code that the test server sent to `email`, and deletes its message so that it is not read twice. */
 export async function readSignInCode(email: string): Promise<string> {
-  const response = await (globalThis.nodeFetch ?? fetch)(`${process.env.TEST_MAIL_INBOX_URL}/api/email`);
-  const messages = messagesSchema.parse(await response.json()).filter(({ to }) => to[0]?.address === email);
-  const code = maxBy(messages, ({ time }) => time.getTime())?.subject.match(/\d{6}/)?.[0];
-  if (code === undefined) {
+  const realFetch = globalThis.nodeFetch ?? fetch;
+  const messagesUrl = `${process.env.TEST_MAIL_INBOX_URL}/api/email`;
+  const response = await realFetch(messagesUrl);
+  const message = messagesSchema.parse(await response.json()).find(({ to }) => to[0]?.address === email);
+  const code = message?.subject.match(/\d{6}/)?.[0];
+  if (!message || code === undefined) {
     throw new Error(`The inbox has no sign-in code for ${email}`);
   }
+  await realFetch(`${messagesUrl}/${message.id}`, { method: 'DELETE' });
   return code;
 }

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createUniqueEmail, readSignInCode } from '../app/mail-inbox.ts';
 import { openPreview } from './open-preview.ts';
-import { chooseOption, fillField, pressButton } from './user-actions.ts';
+import { fillField, pressButton, pressControl } from './user-actions.ts';
 
 async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: test.info().outputPath(`${name}.png`), animations: 'disabled' });
@@ -34,7 +34,7 @@ async function answerQuestions(page: Page): Promise<void> {
 }
 
 async function requestCloudDraft(page: Page): Promise<void> {
-  await chooseOption(page, /^Cloud writer/);
+  await pressControl(page, /^Cloud writer/);
   await saveScreenshot(page, 'consent');
   await pressButton(page, 'Allow');
   await pressButton(page, 'Send and write');

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openPreview } from './open-preview.ts';
+import { pressControl } from './user-actions.ts';
 
 const JOURNEYS = [
   { goal: 'a starter story', controlNames: [/^Continue without account/, /^Going to the dentist/, /^Read$/] },
@@ -27,11 +28,11 @@ for (const { goal, controlNames } of JOURNEYS) {
   }) => {
     await openPreview(page);
     // The preview downloads its code and symbols; on a phone they are installed.
-    await page.waitForLoadState('networkidle');
+    await page.locator('svg[viewBox="0 0 32 32"]').first().waitFor();
     await context.setOffline(true);
 
     for (const name of controlNames) {
-      await page.getByRole('button', { name }).or(page.getByRole('radio', { name })).tap();
+      await pressControl(page, name);
     }
 
     await expect(page.getByText(/^Page 1 of/)).toBeVisible();

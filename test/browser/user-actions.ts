@@ -4,8 +4,9 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-export function chooseOption(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).click();
+/** Presses the first button or radio option that matches `name`. */
+export function pressControl(page: Page, name: RegExp): Promise<void> {
+  return page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first().click();
 }
 
 export function fillField(page: Page, name: string, text: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { DEVICE_SECRET_KEY } from '@social-story/mobile/storage/device-secret.ts';
+import { DEVICE_ACCOUNT_ID_KEY, DEVICE_SECRET_KEY } from '@social-story/mobile/storage/device-secret.ts';
 import { deleteStory } from '@social-story/mobile/use-cases/delete-story.ts';
 import { detachAccount } from '@social-story/mobile/use-cases/detach-account.ts';
 import { copyOtherAccountStories } from '@social-story/mobile/use-cases/other-account-stories.ts';
@@ -93,10 +93,21 @@ describe('signOut', () => {
     const { session, phone } = await createOwnDevices();
     phone.stores.session.updateAccount({ ...session.account, email });
     await phone.services.secureStorage.setItem(DEVICE_SECRET_KEY, 'secret');
+    await phone.services.secureStorage.setItem(DEVICE_ACCOUNT_ID_KEY, session.account.id);
 
     await signOut(phone.dependencies);
 
     expect(await phone.services.secureStorage.getItem(DEVICE_SECRET_KEY)).toBe(expected);
+  });
+
+  test('keeps a device secret that opens another account', async () => {
+    const { phone } = await createOwnDevices();
+    await phone.services.secureStorage.setItem(DEVICE_SECRET_KEY, 'secret');
+    await phone.services.secureStorage.setItem(DEVICE_ACCOUNT_ID_KEY, phone.services.createUuid());
+
+    await signOut(phone.dependencies);
+
+    expect(await phone.services.secureStorage.getItem(DEVICE_SECRET_KEY)).toBe('secret');
   });
 });
 

@@ -5,6 +5,7 @@ import { SyncEngine } from './sync/sync-engine.ts';
 import { startSyncScheduler } from './sync/sync-scheduler.ts';
 import { watchAccount } from './use-cases/account.ts';
 import { loadDependencies, type Dependencies } from './use-cases/dependencies.ts';
+import { watchPermissions } from './use-cases/permissions.ts';
 import { removeUnreferencedMedia } from './use-cases/remove-unreferenced-media.ts';
 import { watchPurchases } from './use-cases/watch-purchases.ts';
 import { watchReminders } from './use-cases/watch-reminders.ts';
@@ -33,6 +34,7 @@ export async function startApp(services: Services): Promise<AppRuntime> {
       }
     }),
     watchAccount(dependencies),
+    watchPermissions(dependencies),
     watchPurchases(dependencies),
     watchReminders(dependencies),
     startSyncScheduler(dependencies.stores, syncEngine),

@@ -10,6 +10,8 @@ import { useColors } from './use-colors.ts';
 interface BottomSheetProps {
   title: string;
   onClose: () => void;
+  /** The time to focus an input: on Android, `autoFocus` runs before the sheet's window can open the keyboard. */
+  onShow?: () => void;
   children: ReactNode;
 }
 
@@ -17,7 +19,7 @@ interface BottomSheetProps {
  * Open while mounted. iOS can drop a presentation that starts while a `Modal` closes,
  * so open pickers and share sheets from a screen, or while the sheet stays open.
  */
-export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({ title, onClose, onShow, children }: BottomSheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
@@ -28,6 +30,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: colors.scrim }]}>
         <Pressable

@@ -36,6 +36,7 @@ export function Screen({ title, fixedHeader, footer, gap = 'lg', caretMargin = 5
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + caretMargin}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         contentContainerStyle={[
           styles.column,
           styles.body,

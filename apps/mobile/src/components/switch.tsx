@@ -20,7 +20,7 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
       disabled={isDisabled}
       hitSlop={SPACING.md}
       trackColor={{ true: colors.accent, false: colors.outline }}
-      thumbColor={colors.surface}
+      thumbColor={colors.switchThumb}
       ios_backgroundColor={colors.outline}
     />
   );

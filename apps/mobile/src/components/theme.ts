@@ -25,6 +25,7 @@ export const LIGHT_COLORS = {
   tintPeach: '#FAE1D0',
   tintButter: '#F8ECC4',
   tintLilac: '#E8E1F4',
+  switchThumb: '#FFFFFF',
   scrim: '#2C221042',
   transparent: 'transparent',
 };
@@ -57,6 +58,7 @@ export const DARK_COLORS: Colors = {
   tintPeach: '#5E463A',
   tintButter: '#585034',
   tintLilac: '#4A4360',
+  switchThumb: '#F2EDE3',
   scrim: '#00000080',
   transparent: 'transparent',
 };

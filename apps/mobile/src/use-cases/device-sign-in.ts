@@ -1,12 +1,9 @@
 import { verifyDeviceSecret } from '../api/auth.ts';
 import type { AuthenticationResult } from '../platform/device-authentication.ts';
 import type { Services } from '../platform/services.ts';
-import { DEVICE_SECRET_KEY } from '../storage/device-secret.ts';
+import { DEVICE_ACCOUNT_ID_KEY, DEVICE_SECRET_KEY } from '../storage/device-secret.ts';
 import type { Dependencies } from './dependencies.ts';
 import { startSession } from './start-session.ts';
-
-/** The key, in secure storage, of the id of the account that the device secret opens. */
-const DEVICE_ACCOUNT_ID_KEY = 'device-account-id';
 
 async function getOrCreateDeviceSecret({ secureStorage, createUuid }: Services): Promise<string> {
   const storedSecret = await secureStorage.getItem(DEVICE_SECRET_KEY);

@@ -1,13 +1,13 @@
 import { revokeSession } from '../api/auth.ts';
-import { DEVICE_SECRET_KEY } from '../storage/device-secret.ts';
 import { isCompleteOnServer } from '../storage/story-record.ts';
 import type { Dependencies } from './dependencies.ts';
+import { eraseDeviceSecret } from './device-sign-in.ts';
 import { endSession } from './end-session.ts';
 import { removeStoryData } from './remove-story-data.ts';
 
 /** `shouldRemoveSyncedStories` never removes an own story that has an edit or a file that the server lacks. */
 export async function signOut(dependencies: Dependencies, { shouldRemoveSyncedStories = false } = {}): Promise<void> {
-  const { api, services, stores } = dependencies;
+  const { api, stores } = dependencies;
   const account = stores.session.account ?? stores.session.expiredAccount;
   if (!account) {
     return;
@@ -16,7 +16,7 @@ export async function signOut(dependencies: Dependencies, { shouldRemoveSyncedSt
   await revokeSession(api).catch(() => undefined);
   // Without an email address, the secret is the account's only credential.
   if (account.email !== null) {
-    await services.secureStorage.removeItem(DEVICE_SECRET_KEY);
+    await eraseDeviceSecret(dependencies, account.id);
   }
   await endSession(dependencies, account.id);
   if (shouldRemoveSyncedStories) {

@@ -9,6 +9,7 @@ import { createTestStory } from '@social-story/test/fakes/create-test-story.ts';
 import { when } from 'mobx';
 import { deleteStory } from './delete-story.ts';
 import { loadDependencies, type Dependencies } from './dependencies.ts';
+import { watchPermissions } from './permissions.ts';
 import { watchReminders } from './watch-reminders.ts';
 
 const story = createTestStory();
@@ -17,6 +18,7 @@ const reminder = createTestReminder(story.id);
 async function startWatching(services = createFakeServices()): Promise<Dependencies & ReadingDevice> {
   const device = await createReadingDevice({ services, story, reminders: [reminder] });
   const dependencies = await loadDependencies(services);
+  watchPermissions(dependencies);
   watchReminders(dependencies);
   return { ...dependencies, ...device };
 }

@@ -1,6 +1,5 @@
 import { compareStructural, reaction } from 'mobx';
 import type { Dependencies } from './dependencies.ts';
-import { watchPermissions } from './permissions.ts';
 import { listActiveReminders, planNotifications } from './plan-notifications.ts';
 
 /** Runs without permission too, so that a grant in the system settings can take effect before the app next opens. */
@@ -17,7 +16,6 @@ export async function scheduleReminders({ services, stores }: Dependencies): Pro
 /** Keeps the system's scheduled notifications equal to the stored reminders. Returns the function that stops it. */
 export function watchReminders(dependencies: Dependencies): () => void {
   const { stores } = dependencies;
-  const stopWatchingPermissions = watchPermissions(dependencies);
   const stopWatchingChanges = reaction(
     () => ({ reminders: listActiveReminders(stores), permission: stores.permissions.notifications }),
     () => scheduleReminders(dependencies),
@@ -34,7 +32,6 @@ export function watchReminders(dependencies: Dependencies): () => void {
     { fireImmediately: true },
   );
   return () => {
-    stopWatchingPermissions();
     stopWatchingChanges();
     stopWatchingForeground();
   };

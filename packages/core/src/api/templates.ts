@@ -34,6 +34,8 @@ const templateSummarySchema = z.object({
   id: z.uuid(),
   title: z.string(),
   situation: z.string(),
+  /** The first sentence. */
+  excerpt: z.string(),
   pageCount: z.int(),
   publishedAt: z.iso.datetime(),
   isOwn: z.boolean(),

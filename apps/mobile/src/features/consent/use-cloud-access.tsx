@@ -26,9 +26,9 @@ export function useCloudAccess(creditField: 'storyCredits' | 'pictureCredits'): 
     if (!deviceStatus.isOnline) {
       setHasTriedOffline(true);
     } else if (!account) {
-      router.push('/sign-in');
+      router.navigate('/sign-in');
     } else if (account[creditField] === 0) {
-      router.push('/plus');
+      router.navigate('/plus');
     } else if (!account.cloudConsent) {
       setAwaitingConsent({ action });
     } else {

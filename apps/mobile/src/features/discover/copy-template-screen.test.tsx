@@ -1,5 +1,5 @@
 import { renderApp, type RenderedApp } from '@social-story/test/app/render-app.tsx';
-import { publishFromNewAccount } from '@social-story/test/app/template-actions.ts';
+import { publishFromNewAccount } from '@social-story/test/app/publish-template.ts';
 import { fillField, pressButton, setSwitch } from '@social-story/test/app/user-actions.ts';
 import { createTestPage } from '@social-story/test/fakes/create-test-story.ts';
 import { screen } from '@testing-library/react-native';

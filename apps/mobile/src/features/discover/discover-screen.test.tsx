@@ -5,11 +5,10 @@ import { interceptNextRequest } from '@social-story/test/app/intercept-request.t
 import { launchApp, renderApp, type RenderedApp } from '@social-story/test/app/render-app.tsx';
 import {
   createKeyword,
-  listShownTemplateTitles,
   publishFromNewAccount,
-  searchTemplates,
   type PublishedTemplate,
-} from '@social-story/test/app/template-actions.ts';
+} from '@social-story/test/app/publish-template.ts';
+import { listShownTemplateTitles, searchTemplates } from '@social-story/test/app/template-actions.ts';
 import { fillField, pressButton } from '@social-story/test/app/user-actions.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { sendWithdrawal } from '../../api/templates.ts';
@@ -101,7 +100,7 @@ test('a report sends its reason and removes the template', async () => {
 
 test('blocking from the preview returns to the list', async () => {
   const { template } = await showTemplate();
-  await pressButton(`Preview ${template.title}`);
+  await pressButton(new RegExp(`^Preview ${template.title}`));
   await screen.findByText('Page 3 of 3');
 
   await pressButton(`Options for ${template.title}`);

@@ -36,14 +36,14 @@ interface EditTextSheetProps {
 /** Dismissing the sheet saves the text. Only its Cancel button discards it. */
 export function EditTextSheet({ field, initialText, onSave, onCancel }: EditTextSheetProps): ReactNode {
   const { label, note, schema } = FIELDS[field];
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { text: initialText },
     resolver: zodResolver(z.object({ text: schema })),
   });
   const submitForm = handleSubmit(({ text }) => onSave(text));
   return (
-    <BottomSheet title="Edit for the template" onClose={() => void submitForm()}>
-      <FormTextField control={control} name="text" label={label} note={note} multiline autoFocus />
+    <BottomSheet title="Edit for the template" onShow={() => setFocus('text')} onClose={() => void submitForm()}>
+      <FormTextField control={control} name="text" label={label} note={note} multiline />
       <Row gap="md" isWrapping>
         <Button label="Cancel" variant="tonal" onPress={onCancel} />
         <Button label="Save" isFlexible onPress={() => void submitForm()} />

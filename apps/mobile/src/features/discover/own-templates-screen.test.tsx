@@ -1,6 +1,6 @@
 import { createTestDevice } from '@social-story/test/app/create-test-device.ts';
 import { launchApp } from '@social-story/test/app/render-app.tsx';
-import { publishFromNewAccount } from '@social-story/test/app/template-actions.ts';
+import { publishFromNewAccount } from '@social-story/test/app/publish-template.ts';
 import { fillField, pressButton } from '@social-story/test/app/user-actions.ts';
 import { createTestPage } from '@social-story/test/fakes/create-test-story.ts';
 import { screen } from '@testing-library/react-native';

@@ -1,4 +1,5 @@
 import type { TemplateSummary } from '@social-story/core/api/templates.ts';
+import { compact } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import type { ReactNode } from 'react';
@@ -19,25 +20,27 @@ const TINTS = Object.values(TINT_COLOR_TOKENS);
 export function TemplateCard({ template, index }: { template: TemplateSummary; index: number }): ReactNode {
   const colors = useColors();
   const router = useRouter();
-  const { id, title, situation, pageCount, isOwn } = template;
+  const { id, title, situation, excerpt, pageCount, isOwn } = template;
   const hasDistinctSituation = situation !== '' && situation.toLowerCase() !== title.toLowerCase();
   const backgroundColor = colors[TINTS[index % TINTS.length] ?? 'surfaceMuted'];
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`Preview ${title}`}
-        accessibilityHint={situation}
+        label={compact([`Preview ${title}`, hasDistinctSituation && situation, excerpt]).join(', ')}
         onPress={() => router.navigate(`/template/${id}`)}
         style={styles.summary}
       >
         <View style={styles.title}>
           <MaskedText text={title} variant="heading" />
+          {hasDistinctSituation && (
+            <Text variant="callout" color="textSecondary">
+              {situation}
+            </Text>
+          )}
         </View>
-        {hasDistinctSituation && (
-          <View style={[styles.situation, { backgroundColor }]}>
-            <Text>{situation}</Text>
-          </View>
-        )}
+        <View style={[styles.excerpt, { backgroundColor }]}>
+          <Text numberOfLines={3}>“{excerpt}”</Text>
+        </View>
       </Touchable>
       <Row isSpaceBetween isWrapping>
         <Text variant="callout" color="textSecondary">
@@ -65,6 +68,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, marginBottom: SPACING.md, paddingTop: 0, paddingBottom: SPACING.xs },
   summary: { gap: SPACING.md, minHeight: MIN_TARGET_SIZE, paddingTop: SPACING.lg },
   title: { paddingRight: MIN_TARGET_SIZE - SPACING.md },
-  situation: { padding: SPACING.md, borderRadius: RADII.field },
+  excerpt: { padding: SPACING.md, borderRadius: RADII.field },
   menu: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

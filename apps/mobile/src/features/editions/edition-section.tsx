@@ -33,7 +33,7 @@ export const EditionSection = observer(function EditionSection({ story }: { stor
           icon={UserPlus}
           color="accent"
           hasChevron
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       );
     }

@@ -50,7 +50,7 @@ export const JoinScreen = observer(function JoinScreen(): ReactNode {
   const submitForm = handleSubmit(({ code }) => {
     sync.pendingInviteCode.set(code);
     if (!session.account) {
-      router.push('/sign-in');
+      router.navigate('/sign-in');
     } else if (!joining.isPending) {
       joining.mutate(code, { onSuccess: (storyId) => openStory(storyId) });
     }

@@ -53,7 +53,7 @@ export const OwnerItems = observer(function OwnerItems({ storyId }: { storyId: s
           value={ROLE_LABELS[invite.role].title}
           leading={<MemberAvatar label={invite.label} background="surfaceMuted" />}
           hasChevron
-          onPress={() => router.push(`/story/${storyId}/invite?inviteId=${invite.id}`)}
+          onPress={() => router.navigate(`/story/${storyId}/invite?inviteId=${invite.id}`)}
         />
       ))}
       <ListItem
@@ -62,7 +62,7 @@ export const OwnerItems = observer(function OwnerItems({ storyId }: { storyId: s
         icon={UserPlus}
         color="accent"
         hasChevron
-        onPress={() => router.push(`/story/${storyId}/new-invite`)}
+        onPress={() => router.navigate(`/story/${storyId}/new-invite`)}
       />
       {members.length + invites.length > 0 && (
         <ConfirmedItem

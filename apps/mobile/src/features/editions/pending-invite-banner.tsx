@@ -16,7 +16,7 @@ export const PendingInviteBanner = observer(function PendingInviteBanner(): Reac
     <Banner
       icon={Mail}
       message="You have an invitation to a story."
-      action={{ label: 'Open invitation', onPress: () => router.push(`/invite/${code}`) }}
+      action={{ label: 'Open invitation', onPress: () => router.navigate(`/invite/${code}`) }}
       onDismiss={() => pendingInviteCode.set(null)}
     />
   );

@@ -28,7 +28,7 @@ export function FirstStoryPrompt({ starterEntries, onShowStarters }: FirstStoryP
         title="What is coming up?"
         message="Answer a few short questions and get a draft to make your own."
       >
-        <Button label="Write your first story" icon={Plus} onPress={() => router.push('/new-story')} />
+        <Button label="Write your first story" icon={Plus} onPress={() => router.navigate('/new-story')} />
       </EmptyState>
       <Row isSpaceBetween>
         <Text role="heading" variant="heading">

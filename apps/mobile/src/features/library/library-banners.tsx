@@ -23,7 +23,7 @@ export const LibraryBanners = observer(function LibraryBanners(): ReactNode {
       {session.expiredAccount && (
         <Banner
           message="You were signed out. Your stories are still here."
-          action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+          action={{ label: 'Sign in', onPress: () => router.navigate('/sign-in') }}
         />
       )}
       <PendingDraftBanner />

@@ -84,7 +84,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
       isFullWidth
       actions={
         <>
-          <IconButton label="Import a story" icon={FileDown} onPress={() => router.push('/import')} />
+          <IconButton label="Import a story" icon={FileDown} onPress={() => router.navigate('/import')} />
           {section !== 'starters' && sectionEntries.length > 1 && <SortButton />}
         </>
       }
@@ -108,13 +108,13 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
         footer={
           <>
             {section === 'shared' && (
-              <Button label="Enter an invitation code" variant="tonal" onPress={() => router.push('/invite')} />
+              <Button label="Enter an invitation code" variant="tonal" onPress={() => router.navigate('/invite')} />
             )}
             {section === 'mine' && archivedCount > 0 && (
               <Button
                 label={`Archived stories (${archivedCount})`}
                 variant="plain"
-                onPress={() => router.push('/archive')}
+                onPress={() => router.navigate('/archive')}
               />
             )}
           </>
@@ -127,7 +127,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
             icon={Plus}
             variant="primary"
             size={64}
-            onPress={() => router.push('/new-story')}
+            onPress={() => router.navigate('/new-story')}
           />
         </View>
       )}

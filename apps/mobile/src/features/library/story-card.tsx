@@ -35,7 +35,7 @@ export function StoryCard({ entry }: { entry: LibraryEntry }): ReactNode {
   const hasMenu = entry.section !== 'starters';
   return (
     <View>
-      <Touchable label={label} onPress={() => router.push(`/story/${story.id}`)}>
+      <Touchable label={label} onPress={() => router.navigate(`/story/${story.id}`)}>
         <PagePicture storyId={story.id} image={getCoverImage(story)} emptyIcon={BookOpen} style={styles.cover} />
         <View style={[styles.texts, hasMenu && styles.textsBesideMenu]}>
           <Text variant="calloutStrong" numberOfLines={3}>

@@ -38,7 +38,7 @@ export function StoryGrid({ entries, header, footer, emptyState, ...refreshProps
       contentContainerStyle={styles.content}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
-      ListFooterComponent={<View style={styles.cell}>{footer}</View>}
+      ListFooterComponent={<View style={[styles.cell, styles.footer]}>{footer}</View>}
     />
   );
 }
@@ -46,5 +46,6 @@ export function StoryGrid({ entries, header, footer, emptyState, ...refreshProps
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screen - CELL_PADDING, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { gap: SPACING.md, padding: CELL_PADDING, paddingTop: 0 },
+  footer: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   cell: { padding: CELL_PADDING },
 });

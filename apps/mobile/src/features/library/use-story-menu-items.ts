@@ -35,12 +35,12 @@ export function useStoryMenuItems({ story, section }: LibraryEntry): (MenuItem |
   }
 
   return [
-    { title: 'Read', icon: BookOpen, onPress: () => router.push(`/story/${story.id}/read`) },
+    { title: 'Read', icon: BookOpen, onPress: () => router.navigate(`/story/${story.id}/read`) },
     isOwned && { title: 'Duplicate', icon: Copy, onPress: () => void duplicateStory(app, story).catch(showError) },
     isOwned && {
       title: 'Copy for another child',
       icon: UserPlus,
-      onPress: () => router.push(`/story/${story.id}/copy`),
+      onPress: () => router.navigate(`/story/${story.id}/copy`),
     },
     section === 'mine' && { title: 'Archive', icon: Archive, onPress: () => setStatus('archived') },
     section === 'archived' && {

@@ -40,9 +40,9 @@ export const ConfirmationScreen = observer(function ConfirmationScreen(): ReactN
 
   function navigateOnError(error: Error): void {
     if (hasErrorCode(error, 'unauthorized')) {
-      router.push('/sign-in');
+      router.navigate('/sign-in');
     } else if (hasErrorCode(error, 'no_credits')) {
-      router.push('/plus');
+      router.navigate('/plus');
     }
   }
 

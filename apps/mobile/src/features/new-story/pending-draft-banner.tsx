@@ -23,7 +23,7 @@ export const PendingDraftBanner = observer(function PendingDraftBanner(): ReactN
 
   const completion = useMutation({
     mutationFn: (pending: PendingDraft) => completePendingDraft(app, pending),
-    onSuccess: (story) => router.push(`/story/${story.id}`),
+    onSuccess: (story) => router.navigate(`/story/${story.id}`),
     onError: showError,
   });
   const pendingDraft = findPendingDraft(app);

@@ -33,7 +33,7 @@ export const SituationScreen = observer(function SituationScreen(): ReactNode {
         <Banner
           icon={BookOpen}
           message={`A starter story is ready: “${starter.title}”`}
-          action={{ label: 'Open', onPress: () => router.push(`/story/${starter.id}`) }}
+          action={{ label: 'Open', onPress: () => router.navigate(`/story/${starter.id}`) }}
         />
       )}
       <Column gap="sm">

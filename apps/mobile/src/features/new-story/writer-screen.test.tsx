@@ -52,7 +52,9 @@ test('creating the story clears the form', async () => {
 test('the on-device writer is disabled, with the reason, where there is no model', async () => {
   await renderAnsweredForm(WRITER_URL);
 
-  expect(await screen.findByRole('radio', { name: /^On-device writer.*no suitable built-in language model/ })).toBeDisabled();
+  expect(
+    await screen.findByRole('radio', { name: /^On-device writer.*no suitable built-in language model/ }),
+  ).toBeDisabled();
 });
 
 test('the on-device writer works offline', async () => {

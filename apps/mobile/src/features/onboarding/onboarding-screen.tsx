@@ -28,7 +28,7 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactNode 
       footer={
         <>
           <Button label="Continue without account" onPress={() => settings.update({ hasCompletedOnboarding: true })} />
-          <Button label="Sign in" variant="plain" onPress={() => router.push('/sign-in')} />
+          <Button label="Sign in" variant="plain" onPress={() => router.navigate('/sign-in')} />
         </>
       }
     >

@@ -59,7 +59,7 @@ export const GenerateControls = observer(function GenerateControls({
     generation.mutate(undefined, {
       onSuccess: handleResult,
       // Another device may have used the last credit.
-      onError: (error) => hasErrorCode(error, 'no_credits') && router.push('/plus'),
+      onError: (error) => hasErrorCode(error, 'no_credits') && router.navigate('/plus'),
     });
   }
 

@@ -21,7 +21,7 @@ export function PendingPhotoHandler(): ReactNode {
         return;
       }
       const { target, file } = pick;
-      router.navigate(`/story/${target.storyId}`);
+      router.push(`/story/${target.storyId}`);
       router.push(`/story/${target.storyId}/picture?pageId=${target.pageId}`);
       if (target.purpose === 'cutout') {
         router.push(getCutoutRoute(target, 'photoId', file.id));

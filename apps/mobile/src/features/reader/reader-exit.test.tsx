@@ -35,7 +35,7 @@ async function waitForPasscodePrompt({ services }: RenderedStoryScreen): Promise
 }
 
 async function openLibraryFromLinkedScreen(): Promise<void> {
-  await act(() => router.push('/outdated-link'));
+  await act(() => router.navigate('/outdated-link'));
   await pressButton('Go to Library');
 }
 

@@ -1,6 +1,7 @@
 import { createReadingDevice } from '@social-story/test/app/create-reading-device.ts';
 import { launchApp, renderApp } from '@social-story/test/app/render-app.tsx';
 import { pressButton, pressControl, setSwitch } from '@social-story/test/app/user-actions.ts';
+import { createFakeServices } from '@social-story/test/fakes/create-fake-services.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 import { DARK_COLORS } from '../../components/theme.ts';
 
@@ -44,4 +45,15 @@ test('says that the passcode setting needs a screen lock', async () => {
   await setSwitch('Passcode to leave a story', true);
 
   expect(await screen.findByText('Set a passcode for this device in system settings first.')).toBeOnTheScreen();
+});
+
+test('links to the system settings while the microphone is denied', async () => {
+  const services = createFakeServices();
+  services.audioRecorder.permission = 'denied';
+  const openSettings = jest.spyOn(services.systemLinks, 'openSettings');
+  await renderApp({ url: '/settings', services });
+
+  await pressButton(/^Turn on the microphone/);
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

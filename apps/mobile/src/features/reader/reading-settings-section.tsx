@@ -9,7 +9,8 @@ import { ExitPasscodeItem } from './exit-passcode-item.tsx';
 import { SpeechRateItem } from './speech-rate-item.tsx';
 
 export const ReadingSettingsSection = observer(function ReadingSettingsSection(): ReactNode {
-  const { readerSettings } = useAppContext().stores;
+  const { services, stores } = useAppContext();
+  const { readerSettings, permissions } = stores;
   const router = useRouter();
   const settings = readerSettings.get();
   return (
@@ -20,6 +21,14 @@ export const ReadingSettingsSection = observer(function ReadingSettingsSection()
         value={settings.isAutoPlayEnabled}
         onChange={(isAutoPlayEnabled) => readerSettings.update({ isAutoPlayEnabled })}
       />
+      {permissions.audioRecorder === 'denied' && (
+        <ListItem
+          title="Turn on the microphone"
+          subtitle="Recording narration is off in system settings"
+          hasChevron
+          onPress={() => void services.systemLinks.openSettings()}
+        />
+      )}
       <SwitchItem
         label="Read aloud"
         subtitle="A voice on this device reads pages that have no recording"

@@ -41,6 +41,7 @@ export function StepScrollView({ isCurrent, isMotionReduced, contentStyle, child
       <ScrollView
         ref={scrollView}
         testID="reader-scroll-view"
+        tabIndex={0}
         contentContainerStyle={contentStyle}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}

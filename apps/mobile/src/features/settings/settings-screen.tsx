@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
         <BackupSection />
         <DiscoverSettingsSection />
         <ListSection title="About">
-          <ListItem title="Credits and licenses" hasChevron onPress={() => router.push('/licenses')} />
+          <ListItem title="Credits and licenses" hasChevron onPress={() => router.navigate('/licenses')} />
         </ListSection>
         <DeleteAccountSection />
         <Text variant="caption" color="textSecondary">

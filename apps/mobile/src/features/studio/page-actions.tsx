@@ -6,12 +6,15 @@ import Mic from 'lucide-react-native/icons/mic';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppContext } from '../../app-context.ts';
 import { Button } from '../../components/button.tsx';
 import { Row } from '../../components/row.tsx';
 import type { Studio } from './create-studio.ts';
 import { useOpenEditingScreen } from './use-open-editing-screen.ts';
+
+/** In a narrower window, three labels with icons do not fit on one line, so only ticks are shown. */
+const MIN_ICONS_WINDOW_WIDTH = 385;
 
 export const PageActions = observer(function PageActions({
   studio,
@@ -24,6 +27,7 @@ export const PageActions = observer(function PageActions({
 }): ReactNode {
   const openEditingScreen = useOpenEditingScreen(studio);
   const { permissions } = useAppContext().stores;
+  const hasRoomForIcons = useWindowDimensions().width >= MIN_ICONS_WINDOW_WIDTH;
   const isNarrationShown = page.narration !== null || permissions.audioRecorder !== 'denied';
   const actions = compact([
     { label: 'Picture', route: 'picture', icon: Image },
@@ -37,7 +41,7 @@ export const PageActions = observer(function PageActions({
           key={route}
           label={label}
           accessibilityLabel={`${label} for page ${pageNumber}`}
-          icon={icon}
+          icon={hasRoomForIcons || icon === CircleCheck ? icon : undefined}
           variant="quiet"
           isCompact
           onPress={() => openEditingScreen(`${route}?pageId=${page.id}`)}

@@ -2,7 +2,7 @@ import { createBlankPage, insertPages } from '@social-story/core/story/edit-page
 import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { Button } from '../../components/button.tsx';
 import { Screen } from '../../components/screen.tsx';
@@ -11,6 +11,7 @@ import { useToast } from '../../components/use-toast.ts';
 import { createStudio } from './create-studio.ts';
 import { PageList } from './page-list.tsx';
 import { StoryBalance } from './story-balance.tsx';
+import { StoryMenuSheet } from './story-menu-sheet.tsx';
 import { StudioBanners } from './studio-banners.tsx';
 import { StudioFooter } from './studio-footer.tsx';
 import { StudioHeaderActions } from './studio-header-actions.tsx';
@@ -22,6 +23,7 @@ export const StudioScreen = observer(function StudioScreen(): ReactNode {
   const { services, stores } = useAppContext();
   const { storyId } = useLocalSearchParams<{ storyId: string }>();
   const showToast = useToast();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const studio = useMemo(
     () => createStudio({ services, stores, showMessage: (message) => showToast({ message }) }, storyId),
     [services, stores, showToast, storyId],
@@ -31,8 +33,12 @@ export const StudioScreen = observer(function StudioScreen(): ReactNode {
   const title = story?.title;
   // New options would re-render the navigator on each keystroke.
   const headerOptions = useMemo(
-    () => ({ title, headerTitleAlign: 'left' as const, headerRight: () => <StudioHeaderActions studio={studio} /> }),
-    [studio, title],
+    () => ({
+      title,
+      headerTitleAlign: 'left' as const,
+      headerRight: () => <StudioHeaderActions storyEditor={storyEditor} onOpenMenu={() => setIsMenuOpen(true)} />,
+    }),
+    [storyEditor, title],
   );
 
   useEffect(() => storyEditor.undoHistory.clear(), [storyEditor]);
@@ -57,6 +63,7 @@ export const StudioScreen = observer(function StudioScreen(): ReactNode {
       <StudioBanners studio={studio} story={story} />
       <PageList studio={studio} story={story} />
       {!storyEditor.isReadOnly && <Button label="Add a page" icon={Plus} variant="plain" onPress={addLastPage} />}
+      {isMenuOpen && <StoryMenuSheet studio={studio} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
 });

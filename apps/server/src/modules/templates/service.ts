@@ -30,6 +30,7 @@ function toSummary({ id, authorId, content, publishedAt }: TemplateRow, accountI
     id,
     title,
     situation,
+    excerpt: pages[0]?.sentences[0]?.text ?? '',
     pageCount: pages.length,
     publishedAt: publishedAt.toISOString(),
     isOwn: authorId === accountId,

@@ -27,6 +27,7 @@ describe('publishing', () => {
       title: '[name] at the dentist',
       situation: 'A checkup',
       language: 'en',
+      excerpt: 'I sit in the big chair.',
       pageCount: 2,
       pages: createPublication().pages,
       publishedAt: '2027-01-04T09:00:00.000Z',
