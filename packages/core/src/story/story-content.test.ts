@@ -1,7 +1,7 @@
 import { createTestPage } from '@social-story/test/fakes/create-test-story.ts';
 import { expect, test } from 'vitest';
 import type { SymbolImage } from './page-schema.ts';
-import { findCoverPage, listReadablePages } from './story-content.ts';
+import { findCoverPage, getPageNumber, listReadablePages } from './story-content.ts';
 
 const image: SymbolImage = { source: 'symbol', symbolIds: ['tooth'], tint: 'sky' };
 const textPage = createTestPage(['A']);
@@ -23,4 +23,8 @@ test.each([
   ['the first picture if the chosen page has none', textPage.id, firstPicturePage],
 ])('the cover is %s', (_name, coverPageId, expected) => {
   expect(findCoverPage({ pages: [textPage, firstPicturePage, secondPicturePage], coverPageId })).toBe(expected);
+});
+
+test('a page number does not count conflict copies', () => {
+  expect(getPageNumber({ pages: [textPage, conflictCopy, firstPicturePage] }, firstPicturePage)).toBe(2);
 });

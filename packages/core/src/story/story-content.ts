@@ -12,6 +12,11 @@ export function listOrdinaryPages(story: StoryPages): Page[] {
   return story.pages.filter((page) => !isConflictCopy(story, page));
 }
 
+/** The number that Studio shows for an ordinary page. */
+export function getPageNumber(story: StoryPages, page: Page): number {
+  return listOrdinaryPages(story).indexOf(page) + 1;
+}
+
 export function listSentenceTexts(page: Page): string[] {
   return page.sentences.map(({ text }) => text.trim()).filter((text) => text !== '');
 }

@@ -2,6 +2,7 @@ import { changeActivityType } from '@social-story/core/reading/change-activity-t
 import { updatePage } from '@social-story/core/story/edit-pages.ts';
 import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
 import type { Activity } from '@social-story/core/story/page-schema.ts';
+import { getPageNumber } from '@social-story/core/story/story-content.ts';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -45,10 +46,7 @@ export const ActivityScreen = observer(function ActivityScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      title={`Activity for page ${story.pages.indexOf(page) + 1}`}
-      footer={<Button label="Done" onPress={goBack} />}
-    >
+    <Screen title={`Activity for page ${getPageNumber(story, page)}`} footer={<Button label="Done" onPress={goBack} />}>
       <Text color="textSecondary">Activities come after the last page. There is no score and no wrong answer.</Text>
       <ActivityTypeField value={activity?.type} onChange={(type) => saveActivity(changeActivityType(activity, type))} />
       {activity && (

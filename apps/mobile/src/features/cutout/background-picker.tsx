@@ -12,7 +12,7 @@ import { Icon } from '../../components/icon.tsx';
 import { MediaImage } from '../../components/media-image.tsx';
 import { TileGrid } from '../../components/tile-grid.tsx';
 import { ReportPictureButton } from '../pictures/report-picture-button.tsx';
-import type { StoryPage } from '../pictures/story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 import { usePhotoPicker } from '../pictures/use-photo-picker.tsx';
 import { getBackgroundColor, type Background } from './draw-composition.ts';
 

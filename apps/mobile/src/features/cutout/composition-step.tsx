@@ -5,7 +5,7 @@ import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
 import { Button } from '../../components/button.tsx';
 import { Screen } from '../../components/screen.tsx';
-import type { StoryPage } from '../pictures/story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 import { BackgroundPicker } from './background-picker.tsx';
 import { CompositionCanvas } from './composition-canvas.tsx';
 import type { CompositionEditor } from './composition-editor.ts';

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { BottomSheet } from '../../components/bottom-sheet.tsx';
 import { ConfirmationContent } from '../../components/confirmation-content.tsx';
-import type { StoryPage } from '../pictures/story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 import { CompositionEditor } from './composition-editor.ts';
 import { CompositionStep } from './composition-step.tsx';
 import { renderCutout } from './draw-cutout.ts';

@@ -6,7 +6,7 @@ import { Screen } from '../../components/screen.tsx';
 import { Text } from '../../components/text.tsx';
 import { GenerateControls } from '../pictures/generate-controls.tsx';
 import { PromptCard } from '../pictures/prompt-card.tsx';
-import type { StoryPage } from '../pictures/story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 
 interface GenerateBackgroundStepProps extends StoryPage {
   onGenerated: (image: GeneratedImage) => void;

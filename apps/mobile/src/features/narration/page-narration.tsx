@@ -1,5 +1,5 @@
 import type { Page } from '@social-story/core/story/page-schema.ts';
-import { listSentenceTexts } from '@social-story/core/story/story-content.ts';
+import { listOrdinaryPages, listSentenceTexts } from '@social-story/core/story/story-content.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
 import { useFocusEffect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
@@ -30,7 +30,8 @@ export const PageNarration = observer(function PageNarration({ story, page }: { 
   useFocusEffect(useCallback(() => () => void recorder.stop(), [recorder]));
 
   const canRecord = app.stores.permissions.audioRecorder !== 'denied';
-  const pageIndex = story.pages.indexOf(page);
+  const pages = listOrdinaryPages(story);
+  const pageIndex = pages.indexOf(page);
   const lines = listSentenceTexts(page);
   const recorderPanel = (canRecord || page.narration) && (
     <>
@@ -45,7 +46,7 @@ export const PageNarration = observer(function PageNarration({ story, page }: { 
       footer={
         <>
           {isRecorderFixed && recorderPanel}
-          <PageNavigation pages={story.pages} pageIndex={pageIndex} />
+          <PageNavigation pages={pages} pageIndex={pageIndex} />
         </>
       }
     >
@@ -54,7 +55,7 @@ export const PageNarration = observer(function PageNarration({ story, page }: { 
         <Row gap="md">
           {page.image && <PagePicture storyId={story.id} image={page.image} style={styles.picture} />}
           <Text variant="calloutStrong" color="textSecondary">
-            Page {pageIndex + 1} of {story.pages.length}
+            Page {pageIndex + 1} of {pages.length}
           </Text>
         </Row>
         {lines.length > 0 ? (

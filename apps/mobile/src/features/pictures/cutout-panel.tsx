@@ -7,7 +7,7 @@ import { Note } from '../../components/note.tsx';
 import { getCutoutRoute } from './cutout-route.ts';
 import { PhotoButtons } from './photo-buttons.tsx';
 import { PictureFileSection } from './picture-file-section.tsx';
-import type { StoryPage } from './story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 
 /** Offers what a cutout can start from: an earlier cutout, one of the story's photos, or a new photo. */
 export function CutoutPanel({ story, page }: StoryPage): ReactNode {

@@ -15,7 +15,7 @@ import type { PendingPicture } from '../../storage/pending-picture-store.ts';
 import { cancelPendingPicture, findPendingPicture, generatePicture } from '../../use-cases/generate-picture.ts';
 import { useCloudAccess } from '../consent/use-cloud-access.tsx';
 import { getPictureErrorMessage, PENDING_PICTURE_MESSAGE } from './picture-error-message.ts';
-import type { StoryPage } from './story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 
 interface GenerateControlsProps extends StoryPage {
   prompt: string;

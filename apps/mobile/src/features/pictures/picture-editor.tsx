@@ -1,5 +1,5 @@
 import { buildPicturePrompt } from '@social-story/core/pictures/build-picture-prompt.ts';
-import { getPageIndex } from '@social-story/core/story/edit-pages.ts';
+import { getPageNumber } from '@social-story/core/story/story-content.ts';
 import type { PageImage, SymbolImage } from '@social-story/core/story/page-schema.ts';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
@@ -21,7 +21,7 @@ import { PicturePreview } from './picture-preview.tsx';
 import { PromptCard } from './prompt-card.tsx';
 import { SymbolColorsSheet } from './symbol-colors-sheet.tsx';
 import { SymbolPanel } from './symbol-panel.tsx';
-import type { StoryPage } from './story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 
 type PictureSource = PageImage['source'];
 
@@ -97,7 +97,7 @@ export function PictureEditor({ story, page }: StoryPage): ReactNode {
 
   return (
     <Screen
-      title={`Picture for page ${getPageIndex(story, page.id) + 1}`}
+      title={`Picture for page ${getPageNumber(story, page)}`}
       gap="md"
       caretMargin={SEARCH_CARET_MARGIN}
       footer={renderFooter()}

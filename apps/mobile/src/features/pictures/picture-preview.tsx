@@ -10,7 +10,7 @@ import { PagePicture } from '../../components/page-picture.tsx';
 import { Text } from '../../components/text.tsx';
 import { SPACING } from '../../components/theme.ts';
 import { ReportPictureButton } from './report-picture-button.tsx';
-import type { StoryPage } from './story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 
 const WINDOW_HEIGHT_FRACTION = 0.25;
 

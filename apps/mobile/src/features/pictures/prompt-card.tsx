@@ -9,7 +9,7 @@ import { MaskedText } from '../../components/masked-text.tsx';
 import { Note } from '../../components/note.tsx';
 import { Text } from '../../components/text.tsx';
 import { findPendingPicture } from '../../use-cases/generate-picture.ts';
-import type { StoryPage } from './story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 
 /** Shows the text that `GenerateControls` sends. */
 export const PromptCard = observer(function PromptCard({

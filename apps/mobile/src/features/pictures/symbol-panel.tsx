@@ -12,7 +12,7 @@ import { SymbolIcon } from '../../components/symbol-icon.tsx';
 import { Text } from '../../components/text.tsx';
 import { TileGrid } from '../../components/tile-grid.tsx';
 import { useToast } from '../../components/use-toast.ts';
-import type { StoryPage } from './story-page.ts';
+import type { StoryPage } from '../../components/use-editable-page.ts';
 
 const MAX_SYMBOL_COUNT = STORY_LIMITS.symbolsPerPicture;
 
