@@ -41,8 +41,11 @@ async function requestCloudDraft(page: Page): Promise<void> {
 }
 
 async function finishReading(page: Page): Promise<void> {
-  while (await page.getByRole('button', { name: 'Next page' }).isVisible()) {
+  const progressText = await page.getByText(/^Page 1 of/).innerText();
+  const pageCount = Number(progressText.split(' ').at(-1));
+  for (let pageNumber = 2; pageNumber <= pageCount; pageNumber++) {
     await pressButton(page, 'Next page');
+    await page.getByText(`Page ${pageNumber} of`).waitFor();
   }
   await pressButton(page, 'Finish');
 }

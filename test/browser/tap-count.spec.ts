@@ -1,40 +1,34 @@
 import { expect, test } from '@playwright/test';
 import { openPreview } from './open-preview.ts';
-import { pressControl } from './user-actions.ts';
+import { pressButton, pressControl } from './user-actions.ts';
 
-const JOURNEYS = [
-  { goal: 'a starter story', controlNames: [/^Continue without account/, /^Going to the dentist/, /^Read$/] },
-  {
-    goal: "one's own illustrated story",
-    controlNames: [
-      /^Continue without account/,
-      /^Write your first story/,
-      /^Haircut/,
-      /^Next/,
-      /^Skip/,
-      /^Skip/,
-      /^Start from my answers/,
-      /^Create my story/,
-      /^Add pictures/,
-      /^Read$/,
-    ],
-  },
-];
+test.beforeEach(async ({ page, context }) => {
+  await openPreview(page);
+  // The preview downloads its code and then its symbols; on a phone they are installed.
+  await page.locator('svg[viewBox="0 0 32 32"]').first().waitFor();
+  await context.setOffline(true);
+});
 
-for (const { goal, controlNames } of JOURNEYS) {
-  test(`offline and with no account, ${controlNames.length} taps from the first launch open ${goal}`, async ({
-    page,
-    context,
-  }) => {
-    await openPreview(page);
-    // The preview downloads its code and symbols; on a phone they are installed.
-    await page.locator('svg[viewBox="0 0 32 32"]').first().waitFor();
-    await context.setOffline(true);
+test('offline, 3 taps from the first launch open a starter story', async ({ page }) => {
+  await pressButton(page, 'Continue without account');
+  await pressButton(page, /^Going to the dentist/);
+  await pressButton(page, 'Read');
 
-    for (const name of controlNames) {
-      await pressControl(page, name);
-    }
+  await expect(page.getByText(/^Page 1 of/)).toBeVisible();
+});
 
-    await expect(page.getByText(/^Page 1 of/)).toBeVisible();
-  });
-}
+test("offline, 10 taps from the first launch open one's own illustrated story", async ({ page }) => {
+  await pressButton(page, 'Continue without account');
+  await pressButton(page, 'Write your first story');
+  await pressButton(page, 'Haircut');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Skip');
+  await page.getByText('How might it feel?').waitFor();
+  await pressButton(page, 'Skip');
+  await pressControl(page, /^Start from my answers/);
+  await pressButton(page, 'Create my story');
+  await pressButton(page, 'Add pictures');
+  await pressButton(page, 'Read');
+
+  await expect(page.getByText(/^Page 1 of/)).toBeVisible();
+});
