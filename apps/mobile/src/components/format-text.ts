@@ -5,10 +5,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export function formatStoryCount(storyCount: number): string {
+  return formatCount(storyCount, 'story', 'stories');
+}
+
 export function formatAgeBand(ageBand: AgeBand): string {
   return ageBand.replace('-', '–');
 }
 
 export function formatCredits({ storyCredits, pictureCredits }: Account): string {
-  return `${formatCount(storyCredits, 'story', 'stories')}, ${formatCount(pictureCredits, 'picture')}`;
+  return `${formatStoryCount(storyCredits)}, ${formatCount(pictureCredits, 'picture')}`;
 }

@@ -5,9 +5,9 @@ import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
 import { BottomSheet } from '../../components/bottom-sheet.tsx';
 import { ConfirmationContent } from '../../components/confirmation-content.tsx';
-import { getErrorMessage } from '../../components/error-message.ts';
 import { ListItem } from '../../components/list-item.tsx';
 import { ListSection } from '../../components/list-section.tsx';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useToast } from '../../components/use-toast.ts';
 import { deleteAccount } from '../../use-cases/delete-account.ts';
 import { ManageSubscriptionButton } from '../plus/manage-subscription-button.tsx';
@@ -20,11 +20,12 @@ const SUBSCRIPTION_MESSAGE =
 export const DeleteAccountSection = observer(function DeleteAccountSection(): ReactNode {
   const app = useAppContext();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deletion = useMutation({
     mutationFn: (accountId: string) => deleteAccount(app, accountId),
     onSuccess: () => showToast({ message: 'Account deleted. Your stories are still on this device.' }),
-    onError: (error) => showToast({ tone: 'warning', message: getErrorMessage(error) }),
+    onError: showError,
     onSettled: () => setIsSheetOpen(false),
   });
   const { account } = app.stores.session;

@@ -1,9 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { usePreventRemove, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { BottomSheet } from '../../components/bottom-sheet.tsx';
-import { ConfirmationContent } from '../../components/confirmation-content.tsx';
+import { useDiscardGuard } from '../../components/use-discard-guard.tsx';
 import type { StoryPage } from '../../components/use-editable-page.ts';
 import { CompositionEditor } from './composition-editor.ts';
 import { CompositionStep } from './composition-step.tsx';
@@ -29,36 +28,22 @@ export const CutoutSteps = observer(function CutoutSteps({
   const [compositionEditor] = useState(() => new CompositionEditor());
   const [cutout, setCutout] = useState<Cutout | null>(reusedCutoutId ? { image, fileId: reusedCutoutId } : null);
   const [isGeneratingBackground, setIsGeneratingBackground] = useState(false);
-  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const [isClosing, setIsClosing] = useState(false);
-  const handlesBack = !isClosing && (isGeneratingBackground || traceEditor.contours.length > 0);
-
-  // Going back returns one step at a time, and then asks before discarding the outline.
-  const disablePrevention = usePreventRemove(handlesBack, ({ repeat }) => {
-    if (isGeneratingBackground) {
-      setIsGeneratingBackground(false);
-    } else if (cutout) {
-      setCutout(null);
-    } else {
-      setBlockedNavigation({ repeat });
-    }
+  const editOutline = cutout && !reusedCutoutId ? () => setCutout(null) : undefined;
+  const { disableGuard, discardSheet } = useDiscardGuard({
+    hasChanges: traceEditor.contours.length > 0,
+    title: 'Discard this cutout?',
+    message: 'The outline you traced will not be saved.',
+    onPreviousStep: isGeneratingBackground ? () => setIsGeneratingBackground(false) : editOutline,
   });
 
   function closeEditor(): void {
-    setIsClosing(true);
-    disablePrevention();
+    disableGuard();
     if (router.canDismiss()) {
       // This screen and the Picture screen below it.
       router.dismiss(2);
     } else {
       router.replace('/');
     }
-  }
-
-  function discardOutline(): void {
-    setIsClosing(true);
-    setBlockedNavigation(null);
-    blockedNavigation?.repeat();
   }
 
   return (
@@ -71,22 +56,13 @@ export const CutoutSteps = observer(function CutoutSteps({
           editor={compositionEditor}
           isGeneratingBackground={isGeneratingBackground}
           setIsGeneratingBackground={setIsGeneratingBackground}
-          onEditOutline={reusedCutoutId ? undefined : () => setCutout(null)}
+          onEditOutline={editOutline}
           onSaved={closeEditor}
         />
       ) : (
         <TraceStep editor={traceEditor} onNext={() => setCutout({ image: renderCutout(traceEditor), fileId: null })} />
       )}
-      {blockedNavigation && (
-        <BottomSheet title="Discard this cutout?" onClose={() => setBlockedNavigation(null)}>
-          <ConfirmationContent
-            message="The outline you traced will not be saved."
-            confirmLabel="Discard"
-            onConfirm={discardOutline}
-            onCancel={() => setBlockedNavigation(null)}
-          />
-        </BottomSheet>
-      )}
+      {discardSheet}
     </>
   );
 });

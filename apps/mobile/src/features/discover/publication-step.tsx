@@ -16,9 +16,9 @@ import type { ApiErrorMessages } from '../../components/error-message.ts';
 import { Note } from '../../components/note.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { Text } from '../../components/text.tsx';
+import { useDiscardGuard } from '../../components/use-discard-guard.tsx';
 import { updateAccount } from '../../use-cases/account.ts';
 import { publishTemplate } from '../../use-cases/templates.ts';
-import { DiscardEditsGuard } from './discard-edits-guard.tsx';
 import { PublicationResult } from './publication-result.tsx';
 import { PublishButton } from './publish-button.tsx';
 import { TemplateEditor } from './template-editor.tsx';
@@ -51,6 +51,11 @@ export const PublicationStep = observer(function PublicationStep({
   });
   const savedContent =
     publication.isSuccess && publication.data.state !== 'rejected' ? publication.variables : initialContent;
+  const { discardSheet } = useDiscardGuard({
+    hasChanges: !isEqual(content, savedContent),
+    title: 'Discard your edits?',
+    message: "They aren't published, and they aren't saved in your story.",
+  });
 
   const preview = (
     <Screen
@@ -89,7 +94,7 @@ export const PublicationStep = observer(function PublicationStep({
   return (
     <>
       {publication.isSuccess ? <PublicationResult template={publication.data} onEdit={publication.reset} /> : preview}
-      <DiscardEditsGuard hasEdits={!isEqual(content, savedContent)} />
+      {discardSheet}
     </>
   );
 });

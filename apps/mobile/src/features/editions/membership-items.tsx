@@ -5,9 +5,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
-import { getErrorMessage } from '../../components/error-message.ts';
 import { ListItem } from '../../components/list-item.tsx';
-import { useToast } from '../../components/use-toast.ts';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { deleteStory } from '../../use-cases/delete-story.ts';
 import { ConfirmedItem } from './confirmed-item.tsx';
 import { getLeaveConfirmation } from './leave-confirmation.ts';
@@ -15,13 +14,11 @@ import { getLeaveConfirmation } from './leave-confirmation.ts';
 export function MembershipItems({ story, role }: { story: Story; role: MemberRole }): ReactNode {
   const app = useAppContext();
   const router = useRouter();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   function leaveStory(): void {
     router.dismissTo('/');
-    deleteStory(app, story.id).catch((error: unknown) =>
-      showToast({ tone: 'warning', message: getErrorMessage(error) }),
-    );
+    deleteStory(app, story.id).catch(showError);
   }
 
   return (

@@ -7,11 +7,12 @@ import { getFileErrorMessage } from '../../components/archive-messages.ts';
 import { Banner } from '../../components/banner.tsx';
 import { Button } from '../../components/button.tsx';
 import { EmptyState } from '../../components/empty-state.tsx';
+import { formatStoryCount } from '../../components/format-text.ts';
 import { Screen } from '../../components/screen.tsx';
 import { StoryProgressNotice } from '../../components/story-progress-notice.tsx';
 import { useFileTask } from '../../components/use-file-task.ts';
 import { restoreBackup } from '../../use-cases/restore-backup.ts';
-import { formatStoryCount, listRestoreWarnings } from './import-messages.ts';
+import { listRestoreWarnings } from './import-messages.ts';
 
 export function BackupRestore({ backup }: { backup: Backup }): ReactNode {
   const app = useAppContext();

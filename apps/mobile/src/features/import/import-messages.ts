@@ -1,14 +1,10 @@
 import { compact } from 'es-toolkit';
 import { formatMissingMediaByStory } from '../../components/archive-messages.ts';
-import { formatCount } from '../../components/format-text.ts';
+import { formatStoryCount } from '../../components/format-text.ts';
 import type { RestoreResult } from '../../use-cases/restore-backup.ts';
 
 export const UNREADABLE_FILE_MESSAGE =
   "The file couldn't be read. Check that it has finished downloading and that this device has free space.";
-
-export function formatStoryCount(storyCount: number): string {
-  return formatCount(storyCount, 'story', 'stories');
-}
 
 export function listRestoreWarnings({ corruptStoryCount, missingHistoryCount, missingMedia }: RestoreResult): string[] {
   return compact([

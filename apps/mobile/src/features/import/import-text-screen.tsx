@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ParsedStoryText } from '@social-story/core/export/parse-story-text.ts';
 import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
-import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useAppContext } from '../../app-context.ts';
-import { BottomSheet } from '../../components/bottom-sheet.tsx';
-import { ConfirmationContent } from '../../components/confirmation-content.tsx';
 import { createFieldSchema } from '../../components/field-schema.ts';
+import { useDiscardGuard } from '../../components/use-discard-guard.tsx';
 import { useOpenCreatedStory } from '../../components/use-open-created-story.ts';
 import { createStoryFromText } from '../../use-cases/create-story-from-text.ts';
 import { TextEntryStep } from './text-entry-step.tsx';
@@ -25,16 +23,17 @@ export function ImportTextScreen(): ReactNode {
   const [text, setText] = useState('');
   const [parsedTitle, setParsedTitle] = useState('');
   const [preview, setPreview] = useState<ParsedStoryText | null>(null);
-  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const [isClosing, setIsClosing] = useState(false);
   const { control, handleSubmit, getValues, setValue, formState } = useForm({
     defaultValues: { title: '', readerName: '' },
     resolver: zodResolver(detailsSchema),
   });
 
-  const disablePrevention = usePreventRemove(!isClosing && text.trim() !== '', (navigation) =>
-    preview ? setPreview(null) : setBlockedNavigation(navigation),
-  );
+  const { disableGuard, discardSheet } = useDiscardGuard({
+    hasChanges: text.trim() !== '',
+    title: 'Discard this text?',
+    message: "It isn't saved as a story yet.",
+    onPreviousStep: preview ? () => setPreview(null) : undefined,
+  });
 
   function showPreview(parsedText: ParsedStoryText): void {
     // A title that the user typed is kept.
@@ -47,15 +46,8 @@ export function ImportTextScreen(): ReactNode {
 
   function createStory(parsedText: ParsedStoryText, details: z.infer<typeof detailsSchema>): void {
     const story = createStoryFromText(app, parsedText, details);
-    setIsClosing(true);
-    disablePrevention();
+    disableGuard();
     openCreatedStory(story.id);
-  }
-
-  function discardText(): void {
-    setIsClosing(true);
-    setBlockedNavigation(null);
-    blockedNavigation?.repeat();
   }
 
   if (preview) {
@@ -63,7 +55,7 @@ export function ImportTextScreen(): ReactNode {
       <TextPreviewStep
         pages={preview.pages}
         control={control}
-        isCreating={formState.isSubmitting || isClosing}
+        isCreating={formState.isSubmitting || formState.isSubmitSuccessful}
         onEditText={() => setPreview(null)}
         onCreate={() => handleSubmit((details) => createStory(preview, details))()}
       />
@@ -72,16 +64,7 @@ export function ImportTextScreen(): ReactNode {
   return (
     <>
       <TextEntryStep text={text} onChangeText={setText} onPreview={showPreview} />
-      {blockedNavigation && (
-        <BottomSheet title="Discard this text?" onClose={() => setBlockedNavigation(null)}>
-          <ConfirmationContent
-            message="It isn't saved as a story yet."
-            confirmLabel="Discard"
-            onConfirm={discardText}
-            onCancel={() => setBlockedNavigation(null)}
-          />
-        </BottomSheet>
-      )}
+      {discardSheet}
     </>
   );
 }

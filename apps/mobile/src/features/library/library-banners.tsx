@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
-import { formatCount } from '../../components/format-text.ts';
+import { formatStoryCount } from '../../components/format-text.ts';
 import { PendingInviteBanner } from '../editions/pending-invite-banner.tsx';
 import { PendingDraftBanner } from '../new-story/pending-draft-banner.tsx';
 import { SyncBanners } from '../sync/sync-banners.tsx';
@@ -17,7 +17,7 @@ export const LibraryBanners = observer(function LibraryBanners(): ReactNode {
       {unreadableCount > 0 && (
         <Banner
           tone="warning"
-          message={`${formatCount(unreadableCount, 'story', 'stories')} couldn't be opened. Nothing was deleted, and updating the app may help.`}
+          message={`${formatStoryCount(unreadableCount)} couldn't be opened. Nothing was deleted, and updating the app may help.`}
         />
       )}
       {session.expiredAccount && (

@@ -8,9 +8,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useAppContext } from '../../app-context.ts';
-import { getErrorMessage } from '../../components/error-message.ts';
 import type { MenuItem } from '../../components/menu-sheet.tsx';
-import { useToast } from '../../components/use-toast.ts';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { deleteStory } from '../../use-cases/delete-story.ts';
 import { duplicateStory } from '../../use-cases/duplicate-story.ts';
 import { getLeaveConfirmation } from '../editions/leave-confirmation.ts';
@@ -22,13 +21,9 @@ const SYNCED_DELETION_MESSAGE = `It is deleted on all your devices, and for ever
 export function useStoryMenuItems({ story, section }: LibraryEntry): (MenuItem | false)[] {
   const app = useAppContext();
   const router = useRouter();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOwned = section === 'mine' || section === 'archived';
   const isSynced = story.ownerId === app.stores.sync.accountId;
-
-  function showError(error: unknown): void {
-    showToast({ tone: 'warning', message: getErrorMessage(error) });
-  }
 
   function setStatus(status: Story['status']): void {
     app.stores.stories.editStory(story.id, (current) => ({ ...current, status }));

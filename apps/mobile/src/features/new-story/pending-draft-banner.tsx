@@ -5,8 +5,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
-import { getErrorMessage } from '../../components/error-message.ts';
-import { useToast } from '../../components/use-toast.ts';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import type { PendingDraft } from '../../storage/new-story-form.ts';
 import { cancelPendingDraft, completePendingDraft, findPendingDraft } from '../../use-cases/write-cloud-draft.ts';
 import { DRAFT_ERROR_MESSAGES } from './draft-error-messages.ts';
@@ -15,12 +14,7 @@ import { DRAFT_ERROR_MESSAGES } from './draft-error-messages.ts';
 export const PendingDraftBanner = observer(function PendingDraftBanner(): ReactNode {
   const app = useAppContext();
   const router = useRouter();
-  const showToast = useToast();
-
-  function showError(error: Error): void {
-    showToast({ tone: 'warning', message: getErrorMessage(error, DRAFT_ERROR_MESSAGES) });
-  }
-
+  const showError = useErrorToast(DRAFT_ERROR_MESSAGES);
   const completion = useMutation({
     mutationFn: (pending: PendingDraft) => completePendingDraft(app, pending),
     onSuccess: (story) => router.navigate(`/story/${story.id}`),

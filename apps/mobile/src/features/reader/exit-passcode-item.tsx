@@ -2,14 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
-import { getErrorMessage } from '../../components/error-message.ts';
 import { SwitchItem } from '../../components/switch-item.tsx';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { useToast } from '../../components/use-toast.ts';
 import { setExitPasscodeRequired } from '../../use-cases/set-exit-passcode-required.ts';
 
 export const ExitPasscodeItem = observer(function ExitPasscodeItem(): ReactNode {
   const app = useAppContext();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (isRequired: boolean) => setExitPasscodeRequired(app, isRequired),
     onSuccess: (result, isRequired) => {
@@ -17,7 +18,7 @@ export const ExitPasscodeItem = observer(function ExitPasscodeItem(): ReactNode 
         showToast({ tone: 'warning', message: 'Set a passcode for this device in system settings first.' });
       }
     },
-    onError: (error) => showToast({ tone: 'warning', message: getErrorMessage(error) }),
+    onError: showError,
   });
   return (
     <SwitchItem

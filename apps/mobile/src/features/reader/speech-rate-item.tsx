@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
-import { ListItem } from '../../components/list-item.tsx';
-import { MenuSheet } from '../../components/menu-sheet.tsx';
+import { SelectItem } from '../../components/select-item.tsx';
 
 const SPEECH_RATES = [
   { title: 'Very slow', speechRate: 0.6 },
@@ -13,21 +12,10 @@ const SPEECH_RATES = [
 
 export const SpeechRateItem = observer(function SpeechRateItem(): ReactNode {
   const { readerSettings } = useAppContext().stores;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const items = SPEECH_RATES.map(({ title, speechRate }) => ({
     title,
     isSelected: speechRate === readerSettings.get().speechRate,
     onPress: () => readerSettings.update({ speechRate }),
   }));
-  return (
-    <>
-      <ListItem
-        title="Voice speed"
-        value={items.find(({ isSelected }) => isSelected)?.title}
-        hasChevron
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && <MenuSheet title="Voice speed" items={items} onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
+  return <SelectItem title="Voice speed" value={items.find(({ isSelected }) => isSelected)?.title} items={items} />;
 });

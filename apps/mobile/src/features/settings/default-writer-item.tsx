@@ -1,9 +1,8 @@
 import { writerSchema, type Writer } from '@social-story/core/story/story-schema.ts';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
-import { ListItem } from '../../components/list-item.tsx';
-import { MenuSheet } from '../../components/menu-sheet.tsx';
+import { SelectItem } from '../../components/select-item.tsx';
 import { getUnavailableReason, WRITERS } from '../new-story/writers.ts';
 
 function getWriterTitle(writer: Writer | null): string {
@@ -12,7 +11,6 @@ function getWriterTitle(writer: Writer | null): string {
 
 export const DefaultWriterItem = observer(function DefaultWriterItem(): ReactNode {
   const app = useAppContext();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { defaultWriter } = app.stores.settings.get();
   const availableWriters = writerSchema.options.filter((writer) => getUnavailableReason(app, writer) === null);
   const items = [null, ...availableWriters].map((writer) => ({
@@ -20,15 +18,5 @@ export const DefaultWriterItem = observer(function DefaultWriterItem(): ReactNod
     isSelected: writer === defaultWriter,
     onPress: () => app.stores.settings.update({ defaultWriter: writer }),
   }));
-  return (
-    <>
-      <ListItem
-        title="Default writer"
-        value={getWriterTitle(defaultWriter)}
-        hasChevron
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && <MenuSheet title="Default writer" items={items} onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
+  return <SelectItem title="Default writer" value={getWriterTitle(defaultWriter)} items={items} />;
 });

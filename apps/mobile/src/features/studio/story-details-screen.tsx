@@ -3,16 +3,15 @@ import { setStoryLanguage } from '@social-story/core/story/edit-sentences.ts';
 import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { AgeBandField } from '../../components/age-band-field.tsx';
 import { AutosaveTextField } from '../../components/autosave-text-field.tsx';
 import { Button } from '../../components/button.tsx';
 import { createFieldSchema } from '../../components/field-schema.ts';
-import { ListItem } from '../../components/list-item.tsx';
 import { ListSection } from '../../components/list-section.tsx';
-import { MenuSheet } from '../../components/menu-sheet.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { SelectItem } from '../../components/select-item.tsx';
 import { StoryNotFound } from '../../components/story-not-found.tsx';
 import { useEditableStory } from '../../components/use-editable-story.ts';
 import { useGoBack } from '../../components/use-go-back.ts';
@@ -26,7 +25,6 @@ export const StoryDetailsScreen = observer(function StoryDetailsScreen(): ReactN
   const { stories } = useAppContext().stores;
   const story = useEditableStory();
   const goBack = useGoBack();
-  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   if (!story) {
     return <StoryNotFound />;
   }
@@ -78,17 +76,13 @@ export const StoryDetailsScreen = observer(function StoryDetailsScreen(): ReactN
         </>
       )}
       <ListSection>
-        <ListItem
+        <SelectItem
           title="Language"
           subtitle="Automatic tags and tips work in English"
           value={STORY_LANGUAGES[story.language] ?? story.language}
-          hasChevron
-          onPress={() => setIsLanguageSheetOpen(true)}
+          items={languageItems}
         />
       </ListSection>
-      {isLanguageSheetOpen && (
-        <MenuSheet title="Story language" items={languageItems} onClose={() => setIsLanguageSheetOpen(false)} />
-      )}
     </Screen>
   );
 });

@@ -4,7 +4,7 @@ import { useAppContext } from '../../app-context.ts';
 import { BottomSheet } from '../../components/bottom-sheet.tsx';
 import { Button } from '../../components/button.tsx';
 import { ErrorBanner } from '../../components/error-banner.tsx';
-import { formatCount } from '../../components/format-text.ts';
+import { formatStoryCount } from '../../components/format-text.ts';
 import { ListItem } from '../../components/list-item.tsx';
 import { Text } from '../../components/text.tsx';
 import { useObservedWhileFocused } from '../../components/use-observed-while-focused.ts';
@@ -30,7 +30,7 @@ export function OtherAccountStoriesItem({ accountId }: { accountId: string }): R
   return (
     <>
       <ListItem
-        title={`${formatCount(storyCount, 'story', 'stories')} from another account`}
+        title={`${formatStoryCount(storyCount)} from another account`}
         subtitle="Not synced with this account"
         hasChevron
         onPress={() => setIsSheetOpen(true)}

@@ -5,9 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { BottomSheet } from '../../components/bottom-sheet.tsx';
 import { Button } from '../../components/button.tsx';
-import { getErrorMessage } from '../../components/error-message.ts';
 import { ListItem } from '../../components/list-item.tsx';
-import { useToast } from '../../components/use-toast.ts';
+import { useErrorToast } from '../../components/use-error-toast.ts';
 import { signOut } from '../../use-cases/sign-out.ts';
 import { getSignOutEffects } from './sign-out-effects.ts';
 import { SignOutWarnings } from './sign-out-warnings.tsx';
@@ -15,11 +14,11 @@ import { SignOutWarnings } from './sign-out-warnings.tsx';
 /** Asks first if the sign-out affects a story. */
 export const SignOutItem = observer(function SignOutItem(): ReactNode {
   const app = useAppContext();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { isPending, mutate } = useMutation({
     mutationFn: (options: { shouldRemoveSyncedStories: boolean }) => signOut(app, options),
-    onError: (error) => showToast({ tone: 'warning', message: getErrorMessage(error) }),
+    onError: showError,
     onSettled: () => setIsSheetOpen(false),
   });
   const { account } = app.stores.session;

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/banner.tsx';
-import { formatCount } from '../../components/format-text.ts';
+import { formatCount, formatStoryCount } from '../../components/format-text.ts';
 import { Text } from '../../components/text.tsx';
 import type { SignOutEffects } from './sign-out-effects.ts';
 import { useManualSync } from './use-manual-sync.ts';
@@ -14,7 +14,7 @@ export function SignOutWarnings({ effects }: { effects: SignOutEffects }): React
       `Your changes to ${formatCount(unsentSharedCount, 'shared story', 'shared stories')} haven't synced and will be lost.`,
     unsentOwnCount > 0 && `Changes to ${unsentOwnCount} of your stories haven't synced. They stay on this device.`,
     unsentDeletionCount > 0 &&
-      `${formatCount(unsentDeletionCount, 'story', 'stories')} that you removed will stay in your account until you sync.`,
+      `${formatStoryCount(unsentDeletionCount)} that you removed will stay in your account until you sync.`,
   ]).join(' ');
   return (
     <>
