@@ -12,6 +12,7 @@ import { describe, expect, test } from 'vitest';
 import { createAiAdapters } from './ai-provider.ts';
 
 const draftJson = JSON.stringify(createTestDraft());
+const fencedDraftJson = ['```json', draftJson, '```'].join('\n');
 const commandJson = JSON.stringify(createTestDraft('I must sit still.'));
 const truncatedCompletion = createCompletion(draftJson.slice(0, 80), 'length');
 
@@ -67,6 +68,17 @@ describe('the draft writer', () => {
       expect((await client.post('/draft', dentistDraftRequest)).body).toEqual(draft);
     },
   );
+
+  test.each([
+    { form: 'in a code fence', content: fencedDraftJson },
+    { form: 'between lines of prose', content: `Here is the story:\n${fencedDraftJson}\nI hope it helps.` },
+    { form: 'after a reasoning block', content: `<think>The form is {pages}.</think>\n${draftJson}` },
+    { form: 'with an extra field', content: JSON.stringify({ ...createTestDraft(), notes: 'Six pages' }) },
+  ])('accepts JSON $form with no second request', async ({ content }) => {
+    const { client } = await createFixture([createCompletion(content), { status: 500, body: 'Unexpected request' }]);
+
+    expect((await client.post('/draft', dentistDraftRequest)).body).toEqual(createTestDraft());
+  });
 
   test.each([
     { fault: 'a command', firstResponse: createCompletion(commandJson), violation: 'must' },

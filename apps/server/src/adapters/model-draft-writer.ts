@@ -3,10 +3,13 @@ import type { DraftRequest } from '@social-story/core/drafts/draft-schema.ts';
 import { validateDraft } from '@social-story/core/drafts/validate-draft.ts';
 import { writerOutputSchema } from '@social-story/core/drafts/writer-output-schema.ts';
 import {
+  extractJsonMiddleware,
+  extractReasoningMiddleware,
   generateText,
   jsonSchema,
   NoObjectGeneratedError,
   Output,
+  wrapLanguageModel,
   zodSchema,
   type LanguageModel,
   type ModelMessage,
@@ -19,11 +22,23 @@ interface ModelReply {
   output: unknown;
 }
 
+/** Removes a code fence and any prose around the object. */
+function extractJsonObject(text: string): string {
+  return text.match(/\{.*\}/s)?.[0] ?? text;
+}
+
 export class ModelDraftWriter implements DraftWriter {
   readonly #model: LanguageModel;
 
-  constructor(model: LanguageModel) {
-    this.#model = model;
+  constructor(model: Exclude<LanguageModel, string>) {
+    // Some providers accept `response_format` but do not enforce it. The last middleware sees the reply first.
+    this.#model = wrapLanguageModel({
+      model,
+      middleware: [
+        extractJsonMiddleware({ transform: extractJsonObject }),
+        extractReasoningMiddleware({ tagName: 'think' }),
+      ],
+    });
   }
 
   /** Makes one repair attempt if the first output breaks a draft rule. */
