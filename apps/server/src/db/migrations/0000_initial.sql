@@ -153,7 +153,7 @@ CREATE TABLE "templates" (
 	"violations" jsonb NOT NULL,
 	"published_at" timestamp with time zone NOT NULL,
 	"sequence_number" bigserial NOT NULL,
-	"search_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('english', content -> 'title') || to_tsvector('english', content -> 'situation') || to_tsvector('english', jsonb_path_query_array(content, '$.pages[*].sentences[*].text'))) STORED
+	"search_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('english', jsonb_path_query_array(content, '$.pages[*].sentences[*].text') || (content -> 'title') || (content -> 'situation')) || to_tsvector('simple', jsonb_path_query_array(content, '$.pages[*].sentences[*].text') || (content -> 'title') || (content -> 'situation'))) STORED
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -6,6 +6,8 @@ import { bigserial, index, jsonb, pgTable, primaryKey, text, timestamp, uniqueIn
 import { bytea, tsvector } from '../column-types.ts';
 import { accounts } from './accounts.ts';
 
+const SEARCHABLE_TEXTS = sql`jsonb_path_query_array(content, '$.pages[*].sentences[*].text') || (content -> 'title') || (content -> 'situation')`;
+
 export const templates = pgTable(
   'templates',
   {
@@ -24,8 +26,9 @@ export const templates = pgTable(
     publishedAt: timestamp({ withTimezone: true }).notNull(),
     /** The order of publication, and the pagination cursor. */
     sequenceNumber: bigserial({ mode: 'number' }).notNull(),
+    /** Each word as its English stem and as it is written. */
     searchVector: tsvector().generatedAlwaysAs(
-      sql`to_tsvector('english', content -> 'title') || to_tsvector('english', content -> 'situation') || to_tsvector('english', jsonb_path_query_array(content, '$.pages[*].sentences[*].text'))`,
+      sql`to_tsvector('english', ${SEARCHABLE_TEXTS}) || to_tsvector('simple', ${SEARCHABLE_TEXTS})`,
     ),
   },
   (table) => [

@@ -27,10 +27,13 @@ function matchesQuery(db: Database, query: string): SQL | undefined {
   if (!terms) {
     return undefined;
   }
+  const leadingQuery = sql`to_tsquery('english', ${terms.slice(0, -1).join(' & ')})`;
+  // The last word may be incomplete: "swimmi" is a prefix of "swimming", but not of its stem.
+  const lastQuery = sql`to_tsquery('english', ${terms.at(-1)}) || to_tsquery('simple', ${terms.at(-1)})`;
   const matches = db
     .select({ sequenceNumber: templates.sequenceNumber })
     .from(templates)
-    .where(sql`${templates.searchVector} @@ to_tsquery('english', ${terms.join(' & ')})`);
+    .where(sql`${templates.searchVector} @@ (${leadingQuery} && (${lastQuery}))`);
   // array() makes the planner use the text index. With a plain condition it scans all templates, newest first.
   return sql`${templates.sequenceNumber} = any(array${matches})`;
 }

@@ -123,6 +123,16 @@ describe('browsing', () => {
     expect(await listTemplateTitles(reader, query)).toEqual(expected);
   });
 
+  test('finds a title after each of its letters is typed', async () => {
+    const title = 'Swimming with the babies';
+    const { reader } = await createTemplateFixture({ title });
+
+    for (let length = 1; length <= title.length; length++) {
+      const query = title.slice(0, length);
+      expect(await listTemplateTitles(reader, query), query).toEqual([title]);
+    }
+  });
+
   test.each(['', 'chair'])(
     'pages through the results of %j without a repeat when a template is added',
     async (query) => {
