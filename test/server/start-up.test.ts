@@ -41,6 +41,14 @@ test('an unreachable database gives the same line in the dev entry', async () =>
   expect(await readFailure(serverProcess)).toEqual([1, expect.stringContaining('set DATABASE_URL')]);
 });
 
+test('a database that cannot be migrated gives one line that names DATABASE_URL', async () => {
+  const serverProcess = await startProductionProcess(await openTestStorage(), {
+    PGOPTIONS: '-c default_transaction_read_only=on',
+  });
+
+  expect(await readFailure(serverProcess)).toEqual([1, expect.stringMatching(/read-only.*DATABASE_URL/)]);
+});
+
 test('a port in use gives one line that names PORT', async () => {
   const { port } = await startMockServer();
 

@@ -30,6 +30,7 @@ test.each([
   ['SMTP_URL', 'hunter2'],
   ['TRUST_PROXY', 'hunter2'],
   ['APP_STORE_PRIVATE_KEY_FILE', 'hunter2'],
+  ['APP_STORE_PRIVATE_KEY_FILE', import.meta.dirname],
   ['APP_STORE_ROOT_CERTIFICATE_FILES', import.meta.filename],
 ])('names an invalid %s without printing its value', (name, value) => {
   expect(() => readConfig({ ...requiredVariables, [name]: value })).toThrow(

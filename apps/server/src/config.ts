@@ -1,5 +1,5 @@
 import { X509Certificate } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { z } from 'zod';
 import { StartupError } from './process/startup-error.ts';
 
@@ -17,7 +17,9 @@ function isAuthorityCertificate(content: Buffer): boolean {
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
-const filePathSchema = z.string().refine(existsSync, 'the file does not exist');
+const filePathSchema = z
+  .string()
+  .refine((path) => existsSync(path) && statSync(path).isFile(), 'the file does not exist');
 const fileSchema = filePathSchema.transform((path) => readFileSync(path));
 const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 const proxySchema = z.union(

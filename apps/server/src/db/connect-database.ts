@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Pool } from 'pg';
@@ -36,6 +37,12 @@ export async function migrateDatabase(pool: Pool): Promise<void> {
     // Replicas that start together wait here, so each migration runs once.
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } catch (error) {
+    // The message of Drizzle's error is the whole statement.
+    const cause = error instanceof DrizzleQueryError ? error.cause : error;
+    throw new StartupError(
+      `Cannot migrate the database (${describeCause(cause)}). The role in DATABASE_URL must be able to create schemas and tables.`,
+    );
   } finally {
     // Destroying the connection releases the lock.
     client.release(true);
