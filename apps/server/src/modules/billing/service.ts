@@ -9,7 +9,7 @@ import { listSubscriptionsDueForCheck, updateCheckTime } from './queries.ts';
 import { StoreVerificationError, type ReceiptVerifier, type StoreNotification } from './receipt-verifier.ts';
 import { recordSubscription } from './record-subscription.ts';
 
-/** Rejects with `invalid_receipt` if the store's answer is no, and `store_unavailable` if it gives none. */
+/** Rejects with `invalid_receipt` if verification fails, and `store_unavailable` on a timeout or any other error. */
 async function callStore<Result>(
   context: AppContext,
   store: Store,

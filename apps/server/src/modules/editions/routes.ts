@@ -61,8 +61,8 @@ export function addInviteRoutes(scope: RouteScope, context: AppContext): void {
 }
 
 export function addMemberRoutes(scope: RouteScope, context: AppContext): void {
-  const storySchema = { params: idParamsSchema, response: NO_CONTENT_RESPONSE };
-  const memberSchema = { params: memberParamsSchema, response: NO_CONTENT_RESPONSE };
+  const editionRouteSchema = { params: idParamsSchema, response: NO_CONTENT_RESPONSE };
+  const memberRouteSchema = { params: memberParamsSchema, response: NO_CONTENT_RESPONSE };
 
   scope.get(
     '/stories/:id/members',
@@ -70,26 +70,26 @@ export function addMemberRoutes(scope: RouteScope, context: AppContext): void {
     (request) => getEdition(context, toEditionRequest(request)),
   );
 
-  scope.delete('/stories/:id/members', { schema: storySchema }, async (request, reply) => {
+  scope.delete('/stories/:id/members', { schema: editionRouteSchema }, async (request, reply) => {
     await revokeEdition(context, toEditionRequest(request));
     return reply.status(204).send();
   });
 
-  scope.delete('/stories/:id/members/me', { schema: storySchema }, async (request, reply) => {
+  scope.delete('/stories/:id/members/me', { schema: editionRouteSchema }, async (request, reply) => {
     await leaveEdition(context, toEditionRequest(request));
     return reply.status(204).send();
   });
 
   scope.patch(
     '/stories/:id/members/:memberId',
-    { schema: { ...memberSchema, body: memberUpdateSchema } },
+    { schema: { ...memberRouteSchema, body: memberUpdateSchema } },
     async (request, reply) => {
       await changeMemberRole(context, toEditionRequest(request), request.params.memberId, request.body.role);
       return reply.status(204).send();
     },
   );
 
-  scope.delete('/stories/:id/members/:memberId', { schema: memberSchema }, async (request, reply) => {
+  scope.delete('/stories/:id/members/:memberId', { schema: memberRouteSchema }, async (request, reply) => {
     await removeMember(context, toEditionRequest(request), request.params.memberId);
     return reply.status(204).send();
   });
