@@ -54,6 +54,18 @@ test.each([
   expect(await client.get(path)).toMatchObject({ status, body: { code, message: expect.any(String) } });
 });
 
+test.each([
+  { method: 'DELETE', path: '/auth/session', status: 204 },
+  { method: 'POST', path: '/generations/key-1/cancel', status: 200 },
+  { method: 'POST', path: '/sync/pull', status: 400 },
+])('$method $path with a JSON content type and no body gives $status', async ({ method, path, status }) => {
+  const client = await createDeviceClient(await createTestServer());
+
+  const response = await client.request(method, path, undefined, { 'content-type': 'application/json' });
+
+  expect(response.status).toBe(status);
+});
+
 test('forbids caching a response', async () => {
   const client = await createDeviceClient(await createTestServer());
 

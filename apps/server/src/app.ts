@@ -1,12 +1,14 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import { API_LIMITS } from '@social-story/core/api/limits.ts';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { AppContext, AppDependencies } from './context.ts';
 import { createDatabase } from './db/database.ts';
 import { ApiError } from './http/api-error.ts';
 import { handleError } from './http/error-handler.ts';
+import { addJsonParser } from './http/json-parser.ts';
 import { createLoggerOptions, logResponse } from './http/logging.ts';
 import type { RouteScope } from './http/route-scope.ts';
 import { openJobQueue } from './jobs/job-queue.ts';
@@ -100,6 +102,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
     requestTimeout: REQUEST_READ_TIMEOUT_MS,
+    routerOptions: { maxParamLength: API_LIMITS.idempotencyKeyLength },
   });
 
   const db = createDatabase(pool);
@@ -113,6 +116,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   });
   app.addHook('onClose', () => app.context.jobQueue.stop());
 
+  addJsonParser(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

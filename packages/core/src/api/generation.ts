@@ -2,9 +2,14 @@ import { z } from 'zod';
 import { STORY_LIMITS } from '../story/limits.ts';
 import { sceneStyleSchema } from '../story/story-schema.ts';
 import { createTextSchema } from '../story/text-schema.ts';
+import { API_LIMITS } from './limits.ts';
 
-/** The value of the `Idempotency-Key` header, such as a UUID. */
-export const idempotencyKeySchema = z.string().regex(/^[\w-]{1,100}$/);
+/** The value of the `Idempotency-Key` header, such as a UUID. It is also a path segment, so it cannot be `..`. */
+export const idempotencyKeySchema = z
+  .string()
+  .max(API_LIMITS.idempotencyKeyLength)
+  .regex(/^[ -~]+$/, 'expected printable ASCII characters')
+  .regex(/[^.]/, 'expected a character other than "."');
 
 export const pictureRequestSchema = z.object({
   prompt: createTextSchema(STORY_LIMITS.picturePromptLength).trim().min(1),

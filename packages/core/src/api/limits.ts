@@ -13,6 +13,7 @@ export const API_LIMITS = {
   signedUrlTtlMinutes: 15,
   unreferencedMediaTtlDays: 30,
   generationResultTtlHours: 24,
+  idempotencyKeyLength: 255,
   inviteTtlDays: 7,
   memberLabelLength: 40,
   /** Members and pending invitations together. */

@@ -7,8 +7,8 @@ import { createSignedInClient, parseBody, TestClient } from '@social-story/test/
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-async function requestImageUrl(client: TestClient): Promise<string> {
-  const response = await client.post('/picture', parkPictureRequest, { 'idempotency-key': 'key-1' });
+async function requestImageUrl(client: TestClient, idempotencyKey = 'key-1'): Promise<string> {
+  const response = await client.post('/picture', parkPictureRequest, { 'idempotency-key': idempotencyKey });
   return parseBody(response, pictureResponseSchema).imageUrl;
 }
 
@@ -54,6 +54,29 @@ test('imageUrl expires after 15 minutes, and a repeated key gives a new one', as
 
   expect((await client.get(imageUrl)).status).toBe(403);
   expect((await client.get(await requestImageUrl(client))).status).toBe(200);
+});
+
+test.each([
+  { form: 'reserved URL characters', idempotencyKey: 'page:1/a+b= ?#%' },
+  { form: 'quotation marks', idempotencyKey: '"key-1"' },
+  { form: '255 characters', idempotencyKey: ':'.repeat(255) },
+])('imageUrl works for a key with $form', async ({ idempotencyKey }) => {
+  const client = await createSignedInClient(await createTestServer(), { cloudConsent: true });
+
+  const imageUrl = await requestImageUrl(client, idempotencyKey);
+
+  expect((await client.get(imageUrl)).status).toBe(200);
+});
+
+test.each([
+  { fault: 'a dot segment', idempotencyKey: '..' },
+  { fault: '256 characters long', idempotencyKey: 'a'.repeat(256) },
+])('rejects a key that is $fault', async ({ idempotencyKey }) => {
+  const client = await createSignedInClient(await createTestServer(), { cloudConsent: true });
+
+  const response = await client.post('/picture', parkPictureRequest, { 'idempotency-key': idempotencyKey });
+
+  expect(response.status).toBe(400);
 });
 
 test('imageUrl gives 404 once the result is deleted', async () => {

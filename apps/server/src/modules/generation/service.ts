@@ -24,7 +24,7 @@ function parseDraft(output: unknown): Draft {
 }
 
 function getPicturePath(idempotencyKey: string): string {
-  return `/generations/${idempotencyKey}/picture`;
+  return `/generations/${encodeURIComponent(idempotencyKey)}/picture`;
 }
 
 export async function generateDraft(context: AppContext, key: GenerationKey, request: DraftRequest): Promise<Draft> {

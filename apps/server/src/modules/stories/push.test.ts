@@ -65,6 +65,14 @@ test('accepts every simultaneous retry of an update and of a new story', async (
   expect(new Set(statuses.flat())).toEqual(new Set(['accepted']));
 });
 
+test('reads upper-case ids as the same story and baseVersion', async () => {
+  const { owner, story, version } = await createStoryFixture();
+
+  await pushStory(owner, { ...story, id: story.id.toUpperCase(), title: 'Edited' }, version.toUpperCase());
+
+  expect(await pullStory(owner, story.id)).toMatchObject({ story: { id: story.id, title: 'Edited' } });
+});
+
 test('makes the account the owner of a new story', async () => {
   const { owner, story } = await createStoryFixture({ ownerId: null });
 

@@ -1,3 +1,4 @@
+import { idSchema } from '@social-story/core/api/id-schema.ts';
 import { API_LIMITS } from '@social-story/core/api/limits.ts';
 import type { PushEntry, PushResult } from '@social-story/core/api/sync.ts';
 import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
@@ -12,6 +13,8 @@ import type { PushTarget } from './push-queries.ts';
 import { countOwnedStories, findStoryAccess, insertStory, type StoryAccess } from './queries.ts';
 
 const MAX_ATTEMPT_COUNT = 3;
+
+const pushedStorySchema = storySchema.extend({ id: idSchema, ownerId: idSchema.nullable() });
 
 /** `retry`: another request changed the story or its members between this one's read and its write. */
 type AttemptStatus = PushResult['status'] | 'retry';
@@ -118,7 +121,7 @@ async function storeStory(context: AppContext, accountId: string, entry: ValidEn
 export async function pushStories(context: AppContext, accountId: string, entries: PushEntry[]): Promise<PushResult[]> {
   const results: PushResult[] = [];
   for (const entry of entries) {
-    const story = storySchema.safeParse(entry.story).data;
+    const story = pushedStorySchema.safeParse(entry.story).data;
     const status = story?.id === entry.storyId ? await storeStory(context, accountId, { ...entry, story }) : 'invalid';
     results.push({ storyId: entry.storyId, status });
   }
