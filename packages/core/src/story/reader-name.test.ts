@@ -24,6 +24,11 @@ test.each([
   ['a nickname in brackets', 'Samuel (Sammy)', 'Sammy waves', '[name] waves'],
   ['a lower-case common word as the subject', 'Max', 'max hates noise', '[name] hates noise'],
   ['a lower-case common word as an owner', 'Jack', "jack's haircut", "[name]'s haircut"],
+  ['a lower-case common word on its own', 'Rose', 'rose', '[name]'],
+  ['a lower-case common word that is introduced', 'max', 'My name is max.', 'My name is [name].'],
+  ['a lower-case common word after a relation', 'Will', 'haircut for my son will', 'haircut for my son [name]'],
+  ['a lower-case common word as an object', 'Lily', 'taking lily to the dentist', 'taking [name] to the dentist'],
+  ['a lower-case common word beside a person', 'Jack', 'mom and jack', 'mom and [name]'],
 ])('masks %s', (_, readerName, text, expected) => {
   expect(maskReaderName(text, readerName)).toBe(expected);
 });
@@ -31,6 +36,8 @@ test.each([
 test.each([
   ['a longer name', 'Luca', 'Lucas waves.'],
   ['a question that opens with the name', 'May', 'May I play?'],
+  ['a verb after "and"', 'Will', 'I sit down and will wait.'],
+  ['a verb after a relation', 'Will', 'my son will sit down'],
   ['a contraction', 'Don', 'Don’t run.'],
   ['a particle of the name', 'Ana de la Cruz', 'Salgo de la casa.'],
   ['any text for a name of punctuation', '.*', 'I wave.'],

@@ -41,6 +41,12 @@ const MODAL_QUESTION = /^(?:may|will) (?:i|we|you|he|she|they|it|there|the|my)\b
 const CLAUSE_START = /(?:^|[.!?,] |\n|\b(?:when|if|then|because) )$/;
 /** "max hates" */
 const PERSON_PREDICATE = /^\w+ (?:is|has|hates|likes|loves|needs|wants|gets|goes|sits|feels|cries|doesn'?t)\b/;
+/** "my name is max", "taking lily" */
+const PERSON_INTRODUCTION = /\b(?:name is|named|i am|i'm|takes?|taking|helps?|helping|bring|bringing) $/;
+/** "my son max", "mom and jack" */
+const RELATION = /\b(?:son|daughter|brother|sister|student|(?:mom|mum|dad|me) and) $/;
+/** "my son will sit" */
+const MODAL_VERB = /^(?:will|may|can) \w/;
 const CONTEXT_LENGTH = 120;
 
 interface FoldedText {
@@ -91,6 +97,14 @@ function buildNamePattern(nameParts: string[]): RegExp {
   return new RegExp([wholeWord, ...variants.filter((variant) => UNSPACED_NAME.test(variant))].join('|'), 'gu');
 }
 
+function isPersonReference(textBefore: string, textFromWord: string): boolean {
+  const isWholeText = textBefore === '' && /^\w+\W*$/.test(textFromWord);
+  const isSubject = CLAUSE_START.test(textBefore) && PERSON_PREDICATE.test(textFromWord);
+  const isOwner = /^\w+'s /.test(textFromWord) && !/\b(?:the|an?|my) (?:\w+ )?$/.test(textBefore);
+  const isRelative = RELATION.test(textBefore) && !MODAL_VERB.test(textFromWord);
+  return isWholeText || isSubject || isOwner || isRelative || PERSON_INTRODUCTION.test(textBefore);
+}
+
 function isOrdinaryWord(sourceWord: string, match: RegExpExecArray): boolean {
   const [foldedWord, possessiveSuffix] = match;
   if (possessiveSuffix) {
@@ -98,10 +112,8 @@ function isOrdinaryWord(sourceWord: string, match: RegExpExecArray): boolean {
   }
   const textBefore = match.input.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
   const textFromWord = match.input.slice(match.index, match.index + CONTEXT_LENGTH);
-  const isSubject = CLAUSE_START.test(textBefore) && PERSON_PREDICATE.test(textFromWord);
   const opensQuestion = /(?:^|[^\w ] ?)$/.test(textBefore) && MODAL_QUESTION.test(textFromWord);
-  const isOwner = /^\w+'s /.test(textFromWord) && !/\b(?:the|an?|my) (?:\w+ )?$/.test(textBefore);
-  return (COMMON_WORD_NAMES.has(sourceWord) && !isSubject && !isOwner) || opensQuestion;
+  return (COMMON_WORD_NAMES.has(sourceWord) && !isPersonReference(textBefore, textFromWord)) || opensQuestion;
 }
 
 /**
