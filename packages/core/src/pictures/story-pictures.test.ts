@@ -32,12 +32,12 @@ test('addGeneratedImage adds a page for a deleted one, even at the page limit', 
   expect(listImagesAfterAdding(otherPages, null)[60]).toEqual(image);
 });
 
-test('listStoryPictures omits conflict copies but counts them in page numbers', () => {
+test('listStoryPictures neither lists nor counts conflict copies', () => {
   const pages = [
     createTestPage([], { id: pageId, image: symbols }),
     createTestPage([], { conflictOfPageId: pageId, image: photo }),
     createTestPage([], { image }),
   ];
 
-  expect(listStoryPictures(createTestStory({ pages })).map(({ pageNumber }) => pageNumber)).toEqual([1, 3]);
+  expect(listStoryPictures(createTestStory({ pages })).map(({ pageNumber }) => pageNumber)).toEqual([1, 2]);
 });

@@ -1,7 +1,7 @@
 import type { EditContext } from '../story/create-story.ts';
 import { createBlankPage, findPage, updatePage } from '../story/edit-pages.ts';
 import type { Page, PageImage } from '../story/page-schema.ts';
-import { isConflictCopy } from '../story/story-content.ts';
+import { listOrdinaryPages } from '../story/story-content.ts';
 import type { Story } from '../story/story-schema.ts';
 
 export type GeneratedImage = Extract<PageImage, { source: 'generated' }>;
@@ -13,10 +13,8 @@ interface StoryPicture {
 }
 
 export function listStoryPictures(story: Story): StoryPicture[] {
-  return story.pages.flatMap((page, pageIndex) =>
-    page.image && !isConflictCopy(story, page)
-      ? [{ pageId: page.id, pageNumber: pageIndex + 1, image: page.image }]
-      : [],
+  return listOrdinaryPages(story).flatMap((page, pageIndex) =>
+    page.image ? [{ pageId: page.id, pageNumber: pageIndex + 1, image: page.image }] : [],
   );
 }
 

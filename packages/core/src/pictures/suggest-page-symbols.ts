@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { Page } from '../story/page-schema.ts';
 import { maskReaderName } from '../story/reader-name.ts';
 import { listSentenceTexts } from '../story/story-content.ts';
+import { hasWritingRules } from '../story/story-language.ts';
 import type { Story } from '../story/story-schema.ts';
 import type { SymbolCatalog } from '../symbols/symbol-catalog.ts';
 
@@ -23,8 +24,7 @@ const COMMON_SYMBOL_IDS = [
 
 /** Symbol ids without a skin tone: those of the page's text, then of the story's topic, then common ones. */
 export function suggestPageSymbols(story: Story, page: Page, catalog: SymbolCatalog): string[] {
-  // The vocabulary is English.
-  if (story.language !== 'en') {
+  if (!hasWritingRules(story.language)) {
     return COMMON_SYMBOL_IDS;
   }
   const matchedIds = [listSentenceTexts(page), [story.title, story.situation]].flatMap((lines) =>
