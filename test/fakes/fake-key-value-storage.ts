@@ -4,8 +4,12 @@ import type { KeyValueStorage } from '@social-story/mobile/platform/key-value-st
 export class FakeKeyValueStorage implements KeyValueStorage {
   readonly items = new Map<string, string>();
   isFailingWrites = false;
+  failingReadKey: string | undefined;
 
   async getItem(key: string): Promise<string | null> {
+    if (key === this.failingReadKey) {
+      throw new Error(`cannot read key ${key}: it is the failingReadKey`);
+    }
     return this.items.get(key) ?? null;
   }
 

@@ -1,8 +1,10 @@
 import { DEVICE_ACCOUNT_ID_KEY, DEVICE_SECRET_KEY } from '@social-story/mobile/storage/device-secret.ts';
+import { deleteAccount } from '@social-story/mobile/use-cases/delete-account.ts';
 import { deleteStory } from '@social-story/mobile/use-cases/delete-story.ts';
 import { detachAccount } from '@social-story/mobile/use-cases/detach-account.ts';
 import { copyOtherAccountStories } from '@social-story/mobile/use-cases/other-account-stories.ts';
 import { signOut } from '@social-story/mobile/use-cases/sign-out.ts';
+import { noop } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { interceptNextRequest } from '../app/intercept-request.ts';
 import { SignedInClient } from '../server/test-client.ts';
@@ -72,6 +74,24 @@ describe('signOut', () => {
     expect(phone.listTexts()).toEqual(['Unsent.', 'Refused photo.', 'Local.']);
   });
 
+  test('removes no own story if another device has deleted the account', async () => {
+    const { phone, tablet } = await createOwnDevices();
+    await deleteAccount(tablet.dependencies, tablet.accountId);
+
+    await signOut(phone.dependencies, { shouldRemoveSyncedStories: true });
+
+    expect(phone.listTexts()).toEqual(['One.', 'Two.']);
+  });
+
+  test('removes shared stories even if secure storage fails', async () => {
+    const { member, storyId } = await createEdition('viewer');
+    member.services.secureStorage.isFailingWrites = true;
+
+    await signOut(member.dependencies);
+
+    expect(member.stores.stories.findRecordIncludingHidden(storyId)).toBeUndefined();
+  });
+
   test('discards a pull that is in flight', async () => {
     const { owner, member, storyId } = await createEdition('viewer');
     owner.setPageText(storyId, 0, 'Edited.');
@@ -135,6 +155,20 @@ describe('after another account signs in', () => {
     await syncDevices(phone);
 
     expect(await dumpDatabase(server)).not.toContain('Private.');
+  });
+
+  test("a sign-in on a full disk does not send the first account's stories after a restart", async () => {
+    const { server, phone, storyId } = await createOwnDevices();
+    phone.setPageText(storyId, 0, 'Private.');
+    await phone.stores.session.expireSession();
+    await phone.stores.storage.flush();
+    phone.services.keyValueStorage.isFailingWrites = true;
+    await phone.signIn(await createSession(server), { isSyncEnabled: false }).catch(noop);
+
+    await phone.restartApp();
+    await syncDevices(phone);
+
+    expect(JSON.stringify(phone.services.requests)).not.toContain('Private.');
   });
 
   test("deleting the first account's story does not reach its other devices", async () => {

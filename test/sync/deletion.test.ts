@@ -33,6 +33,29 @@ test('an offline deletion is sent after a restart', async () => {
   expect([phone.listStories(), tablet.listStories()]).toEqual([[], []]);
 });
 
+test('a deletion that is killed while it removes the files completes after a restart', async () => {
+  const { phone, tablet, storyId } = await createOwnDevices();
+  phone.services.fileSystem.remove = () => phone.restartApp();
+
+  await deleteStory(phone.dependencies, storyId);
+  await syncDevices(phone, tablet);
+
+  expect([phone.listStories(), tablet.listStories()]).toEqual([[], []]);
+});
+
+test('a deletion on a full disk is stored once its files are removed', async () => {
+  const { phone, tablet, storyId } = await createOwnDevices();
+  const { keyValueStorage, fileSystem } = phone.services;
+  keyValueStorage.isFailingWrites = true;
+  fileSystem.remove = async () => void (keyValueStorage.isFailingWrites = false);
+
+  await deleteStory(phone.dependencies, storyId);
+  await phone.restartApp();
+  await syncDevices(phone, tablet);
+
+  expect([phone.listStories(), tablet.listStories()]).toEqual([[], []]);
+});
+
 test('a deletion reaches another device with the switch off on both', async () => {
   const { phone, tablet, storyId } = await createOwnDevices();
   phone.stores.sync.setSwitch(phone.accountId, false);

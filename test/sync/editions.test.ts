@@ -132,3 +132,15 @@ test('with the switch off, edits are no longer uploaded once the edition is revo
 
   expect(await dumpDatabase(server)).not.toContain('Private.');
 });
+
+test('undo does nothing once an editor has become a viewer', async () => {
+  const { owner, member, memberId, storyId } = await createEdition('editor');
+  member.setPageText(storyId, 0, 'Editor.');
+  await syncDevices(member);
+  await changeMemberRole(owner.dependencies.api, storyId, memberId, 'viewer');
+  await syncDevices(member);
+
+  member.stores.stories.undoEdit(storyId);
+
+  expect(member.listTexts()).toEqual(['Editor.', 'Two.']);
+});

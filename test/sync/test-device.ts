@@ -14,6 +14,15 @@ import { createFakeServices, type FakeServices } from '../fakes/create-fake-serv
 import { createTestPage, createTestStory, getSentenceLocation, listPageTexts } from '../fakes/create-test-story.ts';
 import { createJpegBytes } from '../server/media-requests.ts';
 
+/** The services of the device's next launch, with a copy of its records and files. */
+export function copyServices(original: FakeServices): FakeServices {
+  const { apiUrl, clock, network, secureStorage, keyValueStorage, fileSystem } = original;
+  const services = createFakeServices({ apiUrl, clock, network, secureStorage });
+  keyValueStorage.items.forEach((value, key) => services.keyValueStorage.items.set(key, value));
+  fileSystem.files.forEach((bytes, path) => services.fileSystem.files.set(path, bytes));
+  return services;
+}
+
 /** The app's stores and sync engine on a fake device, with no scheduler: it syncs only when a test says so. */
 export class TestDevice {
   services: FakeServices;
@@ -46,12 +55,10 @@ export class TestDevice {
   }
 
   /** As if the app were killed: writes that were not flushed are lost. */
-  async restartApp(): Promise<void> {
+  async restartApp({ failingReadKey }: { failingReadKey?: string } = {}): Promise<void> {
     await this.engine.stop();
-    const { apiUrl, clock, network, secureStorage, keyValueStorage, fileSystem } = this.services;
-    const services = createFakeServices({ apiUrl, clock, network, secureStorage });
-    keyValueStorage.items.forEach((value, key) => services.keyValueStorage.items.set(key, value));
-    fileSystem.files.forEach((bytes, path) => services.fileSystem.files.set(path, bytes));
+    const services = copyServices(this.services);
+    services.keyValueStorage.failingReadKey = failingReadKey;
     this.services = services;
     this.dependencies = await loadDependencies(services);
     this.engine = new SyncEngine(this.dependencies);

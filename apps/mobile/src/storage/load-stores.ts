@@ -46,6 +46,7 @@ export async function loadStores(services: Services): Promise<Stores> {
   const storage = new RecordStorage(services);
   const session = new SessionStore(storage, services);
   const persistedStores = {
+    storage,
     stories: new StoryStore(storage, services.clock, session),
     sync: new SyncStore(storage, session),
     readings: new StoryItemStore(storage, 'readings/', readingSchema),
@@ -64,7 +65,6 @@ export async function loadStores(services: Services): Promise<Stores> {
   };
   await Promise.all(Object.values(persistedStores).map((store) => store.load()));
   return {
-    storage,
     deviceStatus: new DeviceStatusStore(),
     permissions: new PermissionStore(),
     purchase: new PurchaseStore(),

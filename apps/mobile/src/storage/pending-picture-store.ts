@@ -45,4 +45,12 @@ export class PendingPictureStore {
   async load(): Promise<void> {
     await Promise.all([this.generations.load(), this.photoTarget.load()]);
   }
+
+  listStoryGenerations(storyId: string): PendingPicture[] {
+    return this.generations.list().filter((pending) => pending.storyId === storyId);
+  }
+
+  listAccountGenerations(accountId: string | undefined): PendingPicture[] {
+    return this.generations.list().filter((pending) => pending.accountId === accountId);
+  }
 }

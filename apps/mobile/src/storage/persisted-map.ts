@@ -36,10 +36,6 @@ export class PersistedMap<Value> {
     );
   }
 
-  countUnreadable(): number {
-    return [...this.#storage.unreadableKeys].filter((key) => key.startsWith(this.#keyPrefix)).length;
-  }
-
   get(id: string): Value | undefined {
     return this.#values.get(id);
   }

@@ -4,22 +4,31 @@ import type { Services } from '../platform/services.ts';
 
 const WRITE_DELAY_MS = 300;
 const RETRY_DELAY_MS = 5000;
+/** Followed by `<uuid>/<key>`. */
+const UNREADABLE_COPY_PREFIX = 'unreadable/';
 
 /** Validated JSON records in the key-value storage, with batched and retried writes. */
 export class RecordStorage {
   hasFailedWrite = false;
-  /** Keys whose value failed to load. Such a value is never deleted or overwritten without a copy. */
+  /** Keys whose value failed to load. Such a value is never overwritten without a copy. */
   readonly unreadableKeys = observable.set<string>();
+  /** Those of `unreadableKeys` whose read failed. The value may be valid, and the next launch may load it. */
+  readonly inaccessibleKeys = new Set<string>();
 
   readonly #services: Pick<Services, 'keyValueStorage' | 'createUuid'>;
   /** A value of `undefined` removes the key. */
   readonly #pendingWrites = new Map<string, { value: unknown }>();
+  #unreadableCopyKeys = new Set<string>();
   #timer: ReturnType<typeof setTimeout> | undefined;
   #lastFlush: Promise<unknown> = Promise.resolve();
 
   constructor(services: Pick<Services, 'keyValueStorage' | 'createUuid'>) {
     this.#services = services;
     makeObservable(this, { hasFailedWrite: observable });
+  }
+
+  async load(): Promise<void> {
+    this.#unreadableCopyKeys = new Set(await this.listKeys(UNREADABLE_COPY_PREFIX));
   }
 
   async listKeys(prefix: string): Promise<string[]> {
@@ -30,12 +39,19 @@ export class RecordStorage {
   /** Returns undefined if the record is absent or unreadable. */
   async read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
     try {
-      const json = await this.#services.keyValueStorage.getItem(key);
+      const json = await this.#services.keyValueStorage.getItem(key).catch((error: unknown) => {
+        this.inaccessibleKeys.add(key);
+        throw error;
+      });
       return json === null ? undefined : schema.parse(JSON.parse(json));
     } catch {
       runInAction(() => this.unreadableKeys.add(key));
       return undefined;
     }
+  }
+
+  hasUnreadableCopy(key: string): boolean {
+    return this.#listUnreadableCopyKeys(key).length > 0;
   }
 
   /** `value` is serialized later, so it must not be mutated. */
@@ -44,6 +60,7 @@ export class RecordStorage {
     this.#scheduleFlush(WRITE_DELAY_MS);
   }
 
+  /** Also removes the copies of its unreadable values. */
   remove(key: string): void {
     this.write(key, undefined);
   }
@@ -81,7 +98,8 @@ export class RecordStorage {
     let hasFailedWrite = false;
     for (const [key, pendingWrite] of [...this.#pendingWrites]) {
       try {
-        await this.#writeRecord(key, pendingWrite.value);
+        const { value } = pendingWrite;
+        await (value === undefined ? this.#removeRecord(key) : this.#writeRecord(key, value));
         if (this.#pendingWrites.get(key) === pendingWrite) {
           this.#pendingWrites.delete(key);
         }
@@ -99,15 +117,31 @@ export class RecordStorage {
   async #writeRecord(key: string, value: unknown): Promise<void> {
     const { keyValueStorage, createUuid } = this.#services;
     if (this.unreadableKeys.has(key)) {
-      const unreadableJson = (await keyValueStorage.getItem(key)) ?? '';
-      await keyValueStorage.setItem(`unreadable/${createUuid()}/${key}`, unreadableJson);
-      runInAction(() => this.unreadableKeys.delete(key));
+      const copyKey = `${UNREADABLE_COPY_PREFIX}${createUuid()}/${key}`;
+      await keyValueStorage.setItem(copyKey, (await keyValueStorage.getItem(key)) ?? '');
+      this.#unreadableCopyKeys.add(copyKey);
+      this.#clearUnreadableState(key);
     }
-    if (value === undefined) {
-      await keyValueStorage.removeItem(key);
-    } else {
-      await keyValueStorage.setItem(key, JSON.stringify(value));
+    await keyValueStorage.setItem(key, JSON.stringify(value));
+  }
+
+  async #removeRecord(key: string): Promise<void> {
+    const { keyValueStorage } = this.#services;
+    for (const copyKey of this.#listUnreadableCopyKeys(key)) {
+      await keyValueStorage.removeItem(copyKey);
+      this.#unreadableCopyKeys.delete(copyKey);
     }
+    await keyValueStorage.removeItem(key);
+    this.#clearUnreadableState(key);
+  }
+
+  #listUnreadableCopyKeys(key: string): string[] {
+    return [...this.#unreadableCopyKeys].filter((copyKey) => copyKey.endsWith(`/${key}`));
+  }
+
+  #clearUnreadableState(key: string): void {
+    this.inaccessibleKeys.delete(key);
+    runInAction(() => this.unreadableKeys.delete(key));
   }
 }
 

@@ -1,5 +1,6 @@
 import { accountSchema, type Account } from '@social-story/core/api/account.ts';
 import type { Session } from '@social-story/core/api/auth.ts';
+import { noop } from 'es-toolkit';
 import { makeObservable, observable, runInAction } from 'mobx';
 import { z } from 'zod';
 import type { Services } from '../platform/services.ts';
@@ -16,10 +17,12 @@ type CachedAccount = z.infer<typeof cachedAccountSchema>;
 export class SessionStore {
   token: string | null = null;
 
+  readonly #storage: RecordStorage;
   readonly #cachedAccount: PersistedValue<CachedAccount>;
   readonly #services: Pick<Services, 'secureStorage' | 'clock'>;
 
   constructor(storage: RecordStorage, services: Pick<Services, 'secureStorage' | 'clock'>) {
+    this.#storage = storage;
     this.#cachedAccount = new PersistedValue(storage, 'account', cachedAccountSchema, null);
     this.#services = services;
     makeObservable(this, { token: observable });
@@ -57,6 +60,11 @@ export class SessionStore {
   }
 
   async startSession({ token, account }: Session): Promise<void> {
+    if (account.id !== this.#cachedAccount.get()?.account.id) {
+      // The token and the account are separate writes. A restart between them must not pair two different accounts.
+      await this.endSession();
+      await this.#storage.flushOrThrow();
+    }
     await this.#services.secureStorage.setItem(TOKEN_KEY, token);
     runInAction(() => {
       this.token = token;
@@ -73,7 +81,8 @@ export class SessionStore {
 
   async expireSession(): Promise<void> {
     runInAction(() => (this.token = null));
-    await this.#services.secureStorage.removeItem(TOKEN_KEY);
+    // A token that stays behind is rejected by the server, or ignored by `load` for lack of an account record.
+    await this.#services.secureStorage.removeItem(TOKEN_KEY).catch(noop);
   }
 
   async endSession(): Promise<void> {

@@ -1,4 +1,5 @@
 import { findStarterStory } from '@social-story/core/starters/starter-stories.ts';
+import { assertValidEdit } from '@social-story/core/story/assert-valid-edit.ts';
 import { stampChanges } from '@social-story/core/story/stamp-changes.ts';
 import { storySchema, type Story } from '@social-story/core/story/story-schema.ts';
 import { computed, makeObservable, observable, runInAction, type IComputedValue } from 'mobx';
@@ -17,6 +18,8 @@ import {
 } from './story-record.ts';
 import { UndoHistory } from './undo-history.ts';
 
+const KEY_PREFIX = 'story/';
+
 /**
  * The only writer of story records. A story that was shared with an account is hidden unless that account has the
  * current or expired session. Its record is kept, because it may hold unsent edits.
@@ -25,13 +28,15 @@ export class StoryStore {
   /** Increases when the user adds or edits a story, and not when sync does. */
   editCount = 0;
 
+  readonly #storage: RecordStorage;
   readonly #records: PersistedMap<StoryRecord>;
   readonly #undoHistories = new Map<string, UndoHistory>();
   readonly #clock: Services['clock'];
   readonly #accountId: IComputedValue<string | undefined>;
 
   constructor(storage: RecordStorage, clock: Services['clock'], session: SessionStore) {
-    this.#records = new PersistedMap(storage, 'story/', storyRecordSchema, packRecord);
+    this.#storage = storage;
+    this.#records = new PersistedMap(storage, KEY_PREFIX, storyRecordSchema, packRecord);
     this.#clock = clock;
     this.#accountId = computed(() => (session.account ?? session.expiredAccount)?.id);
     makeObservable(this, { editCount: observable });
@@ -42,7 +47,17 @@ export class StoryStore {
   }
 
   countUnreadableRecords(): number {
-    return this.#records.countUnreadable();
+    return [...this.#storage.unreadableKeys].filter((key) => key.startsWith(KEY_PREFIX)).length;
+  }
+
+  /** Such a record may hold unsent edits that the next launch can read, so neither a pull nor a restore replaces it. */
+  hasInaccessibleRecord(storyId: string): boolean {
+    return this.#storage.inaccessibleKeys.has(KEY_PREFIX + storyId);
+  }
+
+  /** True if a pull or a restore replaced a record of the story that had failed validation. */
+  hasUnreadableCopy(storyId: string): boolean {
+    return this.#storage.hasUnreadableCopy(KEY_PREFIX + storyId);
   }
 
   listRecords(): StoryRecord[] {
@@ -141,7 +156,8 @@ export class StoryStore {
   }
 
   #hasStoryId(storyId: string): boolean {
-    return this.#records.get(storyId) !== undefined || findStarterStory(storyId) !== undefined;
+    const hasRecord = this.#records.get(storyId) !== undefined || this.hasInaccessibleRecord(storyId);
+    return hasRecord || findStarterStory(storyId) !== undefined;
   }
 
   #addRecord(record: StoryRecord): void {
@@ -168,8 +184,12 @@ export class StoryStore {
 
   #restoreDocument(storyId: string, takeDocument: (history: UndoHistory, current: Story) => Story | undefined): void {
     const record = this.findRecord(storyId);
-    const restored = record && takeDocument(this.getUndoHistory(storyId), record.local);
-    if (record && restored) {
+    // An undo toast can outlive the story, or the user's role in it.
+    if (!record || record.sync?.role === 'viewer') {
+      return;
+    }
+    const restored = takeDocument(this.getUndoHistory(storyId), record.local);
+    if (restored) {
       // ownerId is set by sync, not by an edit.
       this.#saveEdit(record, { ...restored, ownerId: record.local.ownerId });
     }
@@ -180,6 +200,8 @@ export class StoryStore {
       throw new Error(`storyId ${edited.id} is read-only for role viewer`);
     }
     const local = stampChanges(record.local, edited, this.#clock.now().toISOString());
+    // An invalid document would make the whole story unreadable at the next launch.
+    assertValidEdit(record.local, local);
     this.#saveUserChange({ ...record, local });
   }
 }

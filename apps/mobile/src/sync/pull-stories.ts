@@ -9,7 +9,10 @@ import { mergePulledStory } from './merge-pulled-story.ts';
 import type { SyncRun } from './sync-run.ts';
 
 function shouldPull(run: SyncRun, { storyId, state, version, isShared }: ManifestEntry): boolean {
-  const isSkipped = run.hasTombstone(storyId) || run.postponedStoryIds.has(storyId);
+  const isSkipped =
+    run.hasTombstone(storyId) ||
+    run.postponedStoryIds.has(storyId) ||
+    run.stores.stories.hasInaccessibleRecord(storyId);
   if (state !== 'active' || isSkipped || run.findRejectionReason(storyId) === 'unreadable') {
     return false;
   }

@@ -23,6 +23,8 @@ export async function completeGeneration<Result, Saved>(
   { request, resultSchema, saveResult, removePendingRecord }: PendingGeneration<Result, Saved>,
 ): Promise<Saved> {
   const { api, stores } = dependencies;
+  // The key is on disk before the server can charge for it.
+  await stores.storage.flushOrThrow();
   let result: Result;
   try {
     result = await requestGeneration(api, request, resultSchema);

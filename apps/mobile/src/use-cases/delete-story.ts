@@ -7,11 +7,13 @@ import { removeStoryData } from './remove-story-data.ts';
  * or, for a member, leaves its edition.
  */
 export async function deleteStory(dependencies: Dependencies, storyId: string): Promise<void> {
-  const { session, stories, sync } = dependencies.stores;
+  const { session, storage, stories, sync } = dependencies.stores;
   const record = stories.findRecord(storyId);
   if (session.account && isLinkedTo(record, session.account.id)) {
     const kind = record.sync.role === 'owner' ? 'delete' : 'leave';
     sync.addTombstone({ accountId: session.account.id, storyId, kind });
+    // With the tombstone on disk, sync completes an interrupted deletion. A full disk must not prevent the deletion.
+    await storage.flush();
   }
   await removeStoryData(dependencies, storyId);
 }

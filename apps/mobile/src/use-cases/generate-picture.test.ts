@@ -6,6 +6,8 @@ import type { FakeServices } from '@social-story/test/fakes/create-fake-services
 import { createTestPage, createTestStory } from '@social-story/test/fakes/create-test-story.ts';
 import { fetchAccount } from '../api/account.ts';
 import { StorageWriteError } from '../storage/record-storage.ts';
+import { SyncEngine } from '../sync/sync-engine.ts';
+import { deleteAccount } from './delete-account.ts';
 import { loadDependencies, type Dependencies } from './dependencies.ts';
 import {
   cancelPendingPicture,
@@ -13,7 +15,9 @@ import {
   generatePicture,
   recoverPendingPictures,
 } from './generate-picture.ts';
+import { reassignStoryId } from './reassign-story-id.ts';
 import { removeStoryData } from './remove-story-data.ts';
+import { signOut } from './sign-out.ts';
 
 const HOUR_MS = 3_600_000;
 const firstPage = createTestPage(['I sit down.']);
@@ -29,6 +33,10 @@ beforeEach(async () => {
 });
 
 afterEach(() => dependencies.stores.storage.close());
+
+function getAccountId(): string {
+  return String(dependencies.stores.session.account?.id);
+}
 
 function requestPicture(page = firstPage, prompt = 'A park'): Promise<unknown> {
   return generatePicture(dependencies, { storyId: story.id, page, request: { prompt, style: 'flat' } });
@@ -214,4 +222,33 @@ test("another account does not see the first account's pending picture", async (
   dependencies = await loadDependencies(await createTestDevice({ services, account: {} }));
 
   expect(findPendingPicture(dependencies, { storyId: story.id, pageId: firstPage.id })).toBeUndefined();
+});
+
+test('the picture follows a story that got a new id meanwhile', async () => {
+  runBeforeNextResponse(() => reassignStoryId(dependencies, story.id, getAccountId()));
+
+  await requestPicture();
+
+  expect(dependencies.stores.stories.listRecords()[0]?.local.pages[0]?.image?.source).toBe('generated');
+});
+
+test('sign-out keeps a synced story whose paid picture has not arrived', async () => {
+  dependencies.stores.sync.setSwitch(getAccountId(), true);
+  await new SyncEngine(dependencies).syncStory(story.id);
+  await requestPictureWithDroppedResponse();
+
+  await signOut(dependencies, { shouldRemoveSyncedStories: true });
+
+  expect(dependencies.stores.stories.findStory(story.id)).toBeDefined();
+});
+
+test.each([
+  ['story', () => removeStoryData(dependencies, story.id)],
+  ['account', () => deleteAccount(dependencies, getAccountId())],
+])("deleting the %s removes a pending picture's prompt from the device", async (_name, deleteOwner) => {
+  await requestPictureWithDroppedResponse();
+
+  await deleteOwner();
+
+  expect([...services.keyValueStorage.items].join()).not.toContain('A park');
 });

@@ -14,7 +14,7 @@ import { addStoryFile, findEditableStory } from './page-images.ts';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 function listPendingPictures({ stores }: Dependencies): PendingPicture[] {
-  return stores.pendingPictures.generations.list().filter(({ accountId }) => accountId === stores.session.account?.id);
+  return stores.pendingPictures.listAccountGenerations(stores.session.account?.id);
 }
 
 export function findPendingPicture(dependencies: Dependencies, target: PageTarget): PendingPicture | undefined {
@@ -46,7 +46,7 @@ async function savePicture(
 
 /** Sends `pending` and saves its picture, or joins the request that is already doing so. Uses at most one credit. */
 function completePendingPicture(dependencies: Dependencies, pending: PendingPicture): Promise<GeneratedImage | null> {
-  const { storage, pendingPictures } = dependencies.stores;
+  const { pendingPictures } = dependencies.stores;
   const { idempotencyKey } = pending;
   const activeRequest = pendingPictures.activeRequests.get(idempotencyKey);
   if (activeRequest) {
@@ -55,12 +55,12 @@ function completePendingPicture(dependencies: Dependencies, pending: PendingPict
 
   async function requestPicture(signal: AbortSignal): Promise<GeneratedImage | null> {
     try {
-      // The key is on disk before the server can charge for it.
-      await storage.flushOrThrow();
       return await completeGeneration(dependencies, {
         request: { path: '/picture', body: pending.request, idempotencyKey, signal },
         resultSchema: pictureResponseSchema,
-        saveResult: ({ imageUrl }) => savePicture(dependencies, pending, imageUrl),
+        // Read again: the story may have a new id by now.
+        saveResult: ({ imageUrl }) =>
+          savePicture(dependencies, pendingPictures.generations.get(idempotencyKey) ?? pending, imageUrl),
         removePendingRecord: () => pendingPictures.generations.delete(idempotencyKey),
       });
     } finally {

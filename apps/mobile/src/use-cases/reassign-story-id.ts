@@ -16,11 +16,11 @@ function moveItems<Item extends { id: string; storyId: string }>(
 }
 
 /**
- * Moves an own story, with its media, readings and reminders, to a new id that the server does not know, under
- * `accountId`. The original is removed only once the copy is on disk.
+ * Moves an own story, with its media, readings, reminders and pending pictures, to a new id that the server does not
+ * know, under `accountId`. The original is removed only once the copy is on disk.
  */
 export async function reassignStoryId(dependencies: Dependencies, storyId: string, accountId: string): Promise<void> {
-  const { stories, media, readings, reminders, storage } = dependencies.stores;
+  const { stories, media, readings, reminders, pendingPictures, storage } = dependencies.stores;
   const newStoryId = dependencies.services.createUuid();
 
   async function writeCopy(record: StoryRecord): Promise<void> {
@@ -48,6 +48,9 @@ export async function reassignStoryId(dependencies: Dependencies, storyId: strin
     runInAction(() => {
       moveItems(readings, storyId, newStoryId);
       moveItems(reminders, storyId, newStoryId);
+      for (const pending of pendingPictures.listStoryGenerations(storyId)) {
+        pendingPictures.generations.set(pending.idempotencyKey, { ...pending, storyId: newStoryId });
+      }
     });
     await removeStoryData(dependencies, storyId);
   }

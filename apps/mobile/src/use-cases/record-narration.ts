@@ -2,6 +2,7 @@ import { findPage, updatePage } from '@social-story/core/story/edit-pages.ts';
 import { getMediaFileName } from '@social-story/core/story/media-files.ts';
 import type { Recording, RecordOptions } from '../platform/audio-recorder.ts';
 import type { Dependencies } from './dependencies.ts';
+import { addStoryFile, findEditableStory } from './page-images.ts';
 import { requestPermission } from './permissions.ts';
 
 /** A shorter recording is a double tap on Record, and must not replace the page's clip. */
@@ -16,17 +17,18 @@ export interface PageLocation {
 export type NarrationOutcome = Recording['stopReason'] | 'too-short' | 'permission-denied';
 
 async function saveRecording(
-  { services, stores }: Dependencies,
+  dependencies: Dependencies,
   { storyId, pageId }: PageLocation,
-  { path, durationMs }: Recording,
+  recording: Recording,
 ): Promise<void> {
-  const story = stores.stories.findStory(storyId);
-  // Checked before the move, because nothing removes a file from the directory of a deleted story.
+  const { services, stores } = dependencies;
+  const narration = { id: services.createUuid(), durationMs: recording.durationMs };
+  const fileName = getMediaFileName('narration', narration.id);
+  await addStoryFile(dependencies, storyId, fileName, (path) => services.fileSystem.move(recording.path, path));
+  const story = findEditableStory(dependencies, storyId);
   if (!story || !findPage(story, pageId)) {
-    throw new Error(`pageId ${pageId} of storyId ${storyId} was deleted during the recording`);
+    throw new Error(`pageId ${pageId} of storyId ${storyId} was deleted or became read-only during the recording`);
   }
-  const narration = { id: services.createUuid(), durationMs };
-  await services.fileSystem.move(path, stores.media.getPath(storyId, getMediaFileName('narration', narration.id)));
   stores.stories.editStory(storyId, (current) => updatePage(current, pageId, { narration }));
   // After an interruption the app may be in the background, where a delayed write would not run.
   await stores.storage.flush();

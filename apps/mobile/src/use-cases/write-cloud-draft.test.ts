@@ -5,8 +5,9 @@ import type { FakeServices } from '@social-story/test/fakes/create-fake-services
 import { fetchAccount } from '../api/account.ts';
 import { createEmptyForm } from '../storage/new-story-form.ts';
 import { StorageWriteError } from '../storage/record-storage.ts';
+import { deleteAccount } from './delete-account.ts';
 import { loadDependencies, type Dependencies } from './dependencies.ts';
-import { cancelPendingDraft, writeCloudDraft } from './write-cloud-draft.ts';
+import { cancelPendingDraft, findPendingDraft, writeCloudDraft } from './write-cloud-draft.ts';
 
 let services: FakeServices;
 let dependencies: Dependencies;
@@ -77,6 +78,45 @@ test('nothing is sent if the idempotency key cannot be persisted', async () => {
   await expect(writeDraft()).rejects.toThrow(StorageWriteError);
 
   expect(services.requests).toEqual([]);
+});
+
+test('a retry sends nothing while the idempotency key is still not persisted', async () => {
+  services.keyValueStorage.isFailingWrites = true;
+  await expect(writeDraft()).rejects.toThrow(StorageWriteError);
+
+  await expect(writeDraft()).rejects.toThrow(StorageWriteError);
+
+  expect(services.requests).toEqual([]);
+});
+
+test("a cancelled draft's late failure keeps the next draft's idempotency key", async () => {
+  interceptNextRequest(services, '/draft', async (sendRequest) => {
+    await writeDraftWithDroppedResponse();
+    return sendRequest();
+  });
+
+  await expect(writeDraft('Getting a haircut')).rejects.toMatchObject({ code: 'generation_cancelled' });
+
+  expect(findPendingDraft(dependencies)?.form.situation).toBe('Going to the dentist');
+});
+
+test('a pending draft is masked with the reader name that it was sent with', async () => {
+  const form = { ...createEmptyForm(), situation: 'Noor goes swimming', readerName: 'Noor' };
+  dropNextResponse(services, '/draft');
+  await expect(writeCloudDraft(dependencies, form, new AbortController().signal)).rejects.toThrow();
+  dependencies.stores.newStoryForm.set({ ...form, readerName: 'Oliver' });
+
+  await cancelPendingDraft(dependencies);
+
+  expect(JSON.stringify(services.requests)).not.toContain('Noor');
+});
+
+test("deleting the account removes a pending draft's answers from the device", async () => {
+  await writeDraftWithDroppedResponse();
+
+  await deleteAccount(dependencies, String(dependencies.stores.session.account?.id));
+
+  expect([...services.keyValueStorage.items].join()).not.toContain('dentist');
 });
 
 test('the stored result is deleted once the story is saved', async () => {

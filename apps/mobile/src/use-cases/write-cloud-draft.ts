@@ -14,20 +14,28 @@ export function findPendingDraft({ stores }: Dependencies): PendingDraft | undef
   return account ? stores.pendingDrafts.get(account.id) : undefined;
 }
 
+/** Does nothing if a later draft of the account has replaced this one. */
+function removePendingDraft({ stores }: Dependencies, { accountId, idempotencyKey }: PendingDraft): void {
+  if (stores.pendingDrafts.get(accountId)?.idempotencyKey === idempotencyKey) {
+    stores.pendingDrafts.delete(accountId);
+  }
+}
+
 /** Sends `pending` and saves its result as a story. Repeating it uses no second credit and adds no second story. */
 export function completePendingDraft(
   dependencies: Dependencies,
-  { idempotencyKey, accountId, form }: PendingDraft,
+  pending: PendingDraft,
   signal?: AbortSignal,
 ): Promise<Story> {
-  const { stories, pendingDrafts } = dependencies.stores;
+  const { stories } = dependencies.stores;
+  const { idempotencyKey, form } = pending;
   const storyId = idempotencyKey;
   return completeGeneration(dependencies, {
     request: { path: '/draft', body: buildDraftRequest(form), idempotencyKey, signal },
     resultSchema: draftSchema,
     saveResult: (draft) =>
       stories.findStory(storyId) ?? createStoryFromDraft(dependencies, { storyId, form, writer: 'cloud', draft }),
-    removePendingRecord: () => pendingDrafts.delete(accountId),
+    removePendingRecord: () => removePendingDraft(dependencies, pending),
   });
 }
 
@@ -40,7 +48,7 @@ export async function cancelPendingDraft(dependencies: Dependencies): Promise<St
   if ((await cancelGeneration(dependencies.api, pending.idempotencyKey)) === 'succeeded') {
     return completePendingDraft(dependencies, pending);
   }
-  dependencies.stores.pendingDrafts.delete(pending.accountId);
+  removePendingDraft(dependencies, pending);
   return null;
 }
 
@@ -64,6 +72,5 @@ export async function writeCloudDraft(
   await cancelPendingDraft(dependencies);
   const pending = { idempotencyKey: services.createUuid(), accountId: account.id, form };
   stores.pendingDrafts.set(account.id, pending);
-  await stores.storage.flushOrThrow();
   return completePendingDraft(dependencies, pending, signal);
 }
