@@ -5,6 +5,7 @@ import {
   type ArchiveWriteOptions,
 } from '@social-story/core/export/archive/write-archive.ts';
 import { createFileName } from '@social-story/core/export/file-name.ts';
+import { STARTER_STORIES } from '@social-story/core/starters/starter-stories.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
 import { format } from 'date-fns/format';
 import { TEMPORARY_DIRECTORY, type FilePath } from '../platform/file-system.ts';
@@ -78,8 +79,14 @@ export function exportBackup(
     readings: stores.readings.listItems(story.id),
     reminders: stores.reminders.listItems(story.id),
   }));
+  const starterHistory = {
+    readings: STARTER_STORIES.flatMap(({ id }) => stores.readings.listItems(id)),
+    reminders: STARTER_STORIES.flatMap(({ id }) => stores.reminders.listItems(id)),
+  };
   const path: FilePath = `${TEMPORARY_DIRECTORY}/Social stories backup ${format(services.clock.now(), 'yyyy-MM-dd')}.zip`;
   return writeArchiveFile(dependencies, path, signal, (options) =>
-    writeBackup(stories, options, (completedCount) => onProgress?.({ completedCount, totalCount: stories.length })),
+    writeBackup({ stories, starterHistory }, options, (completedCount) =>
+      onProgress?.({ completedCount, totalCount: stories.length }),
+    ),
   );
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { STARTER_STORIES } from '@social-story/core/starters/starter-stories.ts';
 import type { Reading } from '@social-story/core/story/reading-schema.ts';
 import type { Reminder } from '@social-story/core/story/reminder-schema.ts';
 import {
@@ -12,11 +13,13 @@ import { createTestDevice } from '@social-story/test/app/create-test-device.ts';
 import { openArchiveBytes } from '@social-story/test/fakes/archive-bytes.ts';
 import { createMediaStory, omitMedia, type MediaStory } from '@social-story/test/fakes/create-media-story.ts';
 import { createTestPage, createTestStory } from '@social-story/test/fakes/create-test-story.ts';
+import { once } from 'es-toolkit';
 import { createSyncMetadata } from '../storage/story-record.ts';
 import { SyncEngine } from '../sync/sync-engine.ts';
 import { deleteStory } from './delete-story.ts';
 import { loadDependencies } from './dependencies.ts';
 import { reassignStoryId } from './reassign-story-id.ts';
+import { removeStoryData } from './remove-story-data.ts';
 
 const mediaStory = createMediaStory();
 const storyId = mediaStory.story.id;
@@ -66,6 +69,21 @@ test('a restore brings back readings and reminders', async () => {
   expect([device.stores.readings.listAllItems(), device.stores.reminders.listAllItems()]).toEqual([
     [reading],
     [reminder],
+  ]);
+});
+
+test("a restore brings back a starter story's readings and reminders", async () => {
+  const starterId = String(STARTER_STORIES[0]?.id);
+  const oldDevice = await loadArchiveDevice(mediaStory);
+  oldDevice.stores.readings.saveItem({ ...reading, storyId: starterId });
+  oldDevice.stores.reminders.saveItem({ ...reminder, storyId: starterId });
+  const device = await loadArchiveDevice();
+
+  await restoreBackupBytes(device, await exportBackupBytes(oldDevice));
+
+  expect([device.stores.readings.listAllItems(), device.stores.reminders.listAllItems()]).toEqual([
+    [{ ...reading, storyId: starterId }],
+    [{ ...reminder, storyId: starterId }],
   ]);
 });
 
@@ -130,6 +148,15 @@ test('a story that the device has gets the media and history that it lacks', asy
 
   expect(await listMediaStories(device)).toEqual([mediaStory]);
   expect(device.stores.readings.listAllItems()).toEqual([reading]);
+});
+
+test('a story that is deleted during the restore comes back with its media', async () => {
+  const device = await loadArchiveDevice(mediaStory);
+  const onProgress = once(() => void removeStoryData(device, storyId));
+
+  await restoreBackupBytes(device, await createBackup(mediaStory), { onProgress });
+
+  expect(await listMediaStories(device)).toEqual([mediaStory]);
 });
 
 test('sync does not delete a restored story again', async () => {

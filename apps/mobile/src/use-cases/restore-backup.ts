@@ -1,6 +1,7 @@
 import type { StoryHistory } from '@social-story/core/export/archive/archive-format.ts';
 import { describeMissingMedia, type MissingMedia } from '@social-story/core/export/archive/missing-media.ts';
 import type { Backup, BackupStory } from '@social-story/core/export/archive/open-archive.ts';
+import { STARTER_STORIES } from '@social-story/core/starters/starter-stories.ts';
 import { differenceBy } from 'es-toolkit';
 import { runInAction } from 'mobx';
 import type { Stores } from '../storage/load-stores.ts';
@@ -20,8 +21,8 @@ export interface RestoreResult {
 }
 
 /** The backup's stories, each with the device's document if it has one. Omits those that sync moved to a new id. */
-function listRestoreTargets({ stories }: Stores, backup: Backup): BackupStory[] {
-  return backup.stories.flatMap((backupStory) => {
+function listRestoreTargets({ stories }: Stores, backupStories: BackupStory[]): BackupStory[] {
+  return backupStories.flatMap((backupStory) => {
     const record = stories.findRecord(backupStory.story.id);
     if (record) {
       return [{ ...backupStory, story: record.local }];
@@ -43,6 +44,15 @@ function restoreHistory(stores: Stores, storyId: string, { readings, reminders }
   }
 }
 
+function restoreStarterHistory(stores: Stores, { readings, reminders }: StoryHistory): void {
+  for (const { id } of STARTER_STORIES) {
+    restoreHistory(stores, id, {
+      readings: readings.filter(({ storyId }) => storyId === id),
+      reminders: reminders.filter(({ storyId }) => storyId === id),
+    });
+  }
+}
+
 /** Returns those of `targets` that were added. */
 function addRecords(stores: Stores, targets: BackupStory[]): BackupStory[] {
   const addedTargets: BackupStory[] = [];
@@ -59,6 +69,26 @@ function addRecords(stores: Stores, targets: BackupStory[]): BackupStory[] {
   return addedTargets;
 }
 
+/** Returns the stories that were added. */
+async function restoreStories(
+  dependencies: Dependencies,
+  backupStories: BackupStory[],
+  options: ProgressOptions,
+): Promise<BackupStory[]> {
+  const { stores } = dependencies;
+  const existingStories = backupStories.filter(({ story }) => stores.stories.findRecord(story.id));
+  const targets = listRestoreTargets(stores, backupStories);
+  await extractMedia(dependencies, targets, options);
+  // Sync or a sign-out may have removed a story meanwhile, with the files that the extraction skipped.
+  const removedStories = existingStories.filter(({ story }) => !stores.stories.findRecord(story.id));
+  const extractedTargets = differenceBy(targets, removedStories, ({ story }) => story.id);
+  const addedTargets = runInAction(() => addRecords(stores, extractedTargets));
+  if (removedStories.length > 0) {
+    addedTargets.push(...(await restoreStories(dependencies, removedStories, { signal: options.signal })));
+  }
+  return addedTargets;
+}
+
 /**
  * Adds the stories, media and history that the device lacks, and changes nothing that it has. A restored story keeps
  * its references to missing files, which sync or another backup may still supply.
@@ -69,9 +99,11 @@ export async function restoreBackup(
   options: ProgressOptions,
 ): Promise<RestoreResult> {
   const { stores } = dependencies;
-  const targets = listRestoreTargets(stores, backup);
-  await extractMedia(dependencies, targets, options);
-  const addedTargets = runInAction(() => addRecords(stores, targets));
+  const { starterHistory } = backup;
+  const addedTargets = await restoreStories(dependencies, backup.stories, options);
+  if (starterHistory) {
+    runInAction(() => restoreStarterHistory(stores, starterHistory));
+  }
   const missingMedia: MissingMedia[] = [];
   for (const { story } of addedTargets) {
     missingMedia.push(...describeMissingMedia(story, await listMissingFileNames(dependencies, story)));

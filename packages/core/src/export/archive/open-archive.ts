@@ -34,6 +34,8 @@ export interface Backup {
   kind: 'backup';
   createdAt: string | null;
   stories: BackupStory[];
+  /** The readings and reminders of the bundled starter stories. Null if the entry is absent or corrupt. */
+  starterHistory: StoryHistory | null;
   corruptStoryCount: number;
 }
 
@@ -62,21 +64,25 @@ async function openStory(entries: ArchiveEntries, directory: string): Promise<Ar
   return { story, readMedia: (fileName) => entries.readBytes(mediaDirectory + fileName).catch(ignoreCorruption) };
 }
 
+function readHistory(entries: ArchiveEntries, directory: string): Promise<StoryHistory | null> {
+  return entries.readJson(directory + HISTORY_ENTRY_NAME, historySchema).catch(ignoreCorruption);
+}
+
 async function openBackup(entries: ArchiveEntries, rootDirectory: string, storyDirectories: string[]): Promise<Backup> {
   const manifest = await entries.readJson(rootDirectory + MANIFEST_ENTRY_NAME, manifestSchema).catch(ignoreCorruption);
   const stories: BackupStory[] = [];
   for (const directory of storyDirectories) {
     const archivedStory = await openStory(entries, directory).catch(ignoreCorruption);
     if (archivedStory) {
-      const history = await entries.readJson(directory + HISTORY_ENTRY_NAME, historySchema).catch(ignoreCorruption);
-      stories.push({ ...archivedStory, history });
+      stories.push({ ...archivedStory, history: await readHistory(entries, directory) });
     }
   }
   if (stories.length === 0) {
     throw new ArchiveError(storyDirectories.length === 0 ? 'no_story' : 'corrupt');
   }
   const corruptStoryCount = storyDirectories.length - stories.length;
-  return { kind: 'backup', createdAt: manifest?.createdAt ?? null, stories, corruptStoryCount };
+  const starterHistory = await readHistory(entries, rootDirectory);
+  return { kind: 'backup', createdAt: manifest?.createdAt ?? null, stories, starterHistory, corruptStoryCount };
 }
 
 /**

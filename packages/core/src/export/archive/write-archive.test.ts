@@ -62,3 +62,13 @@ test('a device clock in 1970 does not prevent an export', async () => {
 
   expect((await readStoryFileBytes(bytes)).story.title).toBe('Going to the dentist');
 });
+
+test('a media file past its limit is left out, so that the rest can be imported', async () => {
+  const mediaStory = createMediaStory();
+  const [photoName = '', ...otherNames] = mediaStory.media.keys();
+  mediaStory.media.set(photoName, new Uint8Array(1_500_001));
+
+  const { media } = await readStoryFileBytes(await writeStoryFileBytes(mediaStory));
+
+  expect([...media.keys()]).toEqual(otherNames);
+});

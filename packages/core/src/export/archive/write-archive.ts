@@ -13,6 +13,7 @@ import {
   MEDIA_DIRECTORY,
   STORY_ENTRY_NAME,
   type Manifest,
+  type StoryHistory,
   type StoryWithHistory,
 } from './archive-format.ts';
 import { describeMissingMedia, type MissingMedia } from './missing-media.ts';
@@ -43,7 +44,8 @@ async function addStoryDirectory(
   const missingFileNames: string[] = [];
   for (const fileName of listMediaFileNames(story)) {
     const content = await readMedia(story.id, fileName);
-    if (content) {
+    // An entry past its limit would make the whole archive unreadable.
+    if (content && content.length <= getMaxEntryBytes(fileName)) {
       await zip.addFile(directory + MEDIA_DIRECTORY + fileName, content);
     } else {
       missingFileNames.push(fileName);
@@ -62,13 +64,14 @@ export async function writeStoryFile(story: Story, options: ArchiveWriteOptions)
 }
 
 export async function writeBackup(
-  stories: StoryWithHistory[],
+  { stories, starterHistory }: { stories: StoryWithHistory[]; starterHistory: StoryHistory },
   options: ArchiveWriteOptions,
   onProgress: (completedCount: number) => void,
 ): Promise<MissingMedia[]> {
   const zip = new ZipWriter(options.writeChunk, options.createdAt);
   const manifest: Manifest = { schemaVersion: STORY_SCHEMA_VERSION, createdAt: options.createdAt.toISOString() };
   await zip.addFile(MANIFEST_ENTRY_NAME, strToU8(JSON.stringify(manifest)));
+  await zip.addFile(HISTORY_ENTRY_NAME, strToU8(JSON.stringify(starterHistory)));
   const missingMedia: MissingMedia[] = [];
   for (const [storyIndex, { story, readings, reminders }] of stories.entries()) {
     const directory = `${story.id}/`;
