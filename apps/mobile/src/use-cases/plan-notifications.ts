@@ -1,7 +1,6 @@
 import { DAYS_PER_WEEK, listNextOccurrences, parseTime } from '@social-story/core/reminders/reminder-times.ts';
 import type { Reminder } from '@social-story/core/story/reminder-schema.ts';
 import { min } from 'date-fns/min';
-import { sortBy } from 'es-toolkit';
 import {
   MAX_SCHEDULED_NOTIFICATIONS,
   type NotificationTrigger,
@@ -50,10 +49,9 @@ function listTriggers(reminder: Reminder, now: Date): PlannedTrigger[] {
 
 /** Keeps the triggers that are due first, as many as the system can schedule. */
 export function planNotifications(reminders: Reminder[], now: Date): NotificationPlan {
-  const triggers = sortBy(
-    reminders.flatMap((reminder) => listTriggers(reminder, now)),
-    [({ nextDate }) => nextDate.getTime()],
-  );
+  const triggers = reminders
+    .flatMap((reminder) => listTriggers(reminder, now))
+    .sort((left, right) => left.nextDate.getTime() - right.nextDate.getTime());
   return {
     notifications: triggers
       .slice(0, MAX_SCHEDULED_NOTIFICATIONS)
