@@ -11,6 +11,10 @@ import { Text } from './text.tsx';
 import { RADII, SPACING } from './theme.ts';
 import { useAnnouncement } from './use-announcement.ts';
 import { useColors } from './use-colors.ts';
+import { useIsLargeText } from './use-is-large-text.ts';
+
+/** A longer message takes the whole width, and its action goes below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 70;
 
 const TONES = {
   info: { background: 'surfaceMuted', foreground: 'textSecondary', defaultIcon: Info },
@@ -30,6 +34,7 @@ export interface BannerProps {
 export function Banner({ message, tone = 'info', icon, action, onDismiss }: BannerProps): ReactNode {
   const colors = useColors();
   const { background, foreground, defaultIcon } = TONES[tone];
+  const isStacked = useIsLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH;
   useAnnouncement(tone === 'info' ? undefined : message);
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: colors[background] }, onDismiss && styles.dismissible]}>
@@ -39,7 +44,7 @@ export function Banner({ message, tone = 'info', icon, action, onDismiss }: Bann
           role={tone === 'warning' ? 'alert' : undefined}
           variant="callout"
           color={foreground}
-          style={styles.message}
+          style={[styles.message, isStacked && styles.stackedMessage]}
         >
           {message}
         </Text>
@@ -55,4 +60,5 @@ const styles = StyleSheet.create({
   dismissible: { paddingRight: 0 },
   content: { flex: 1, rowGap: 0, justifyContent: 'flex-end' },
   message: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
+  stackedMessage: { flexBasis: '100%' },
 });

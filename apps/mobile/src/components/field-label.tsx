@@ -4,7 +4,7 @@ import { Text } from './text.tsx';
 
 export function FieldLabel({ label, note }: { label: string; note?: string }): ReactNode {
   return (
-    <Row isSpaceBetween>
+    <Row isSpaceBetween isWrapping style={{ rowGap: 0 }}>
       <Text variant="bodyStrong">{label}</Text>
       {note !== undefined && (
         <Text variant="callout" color="textSecondary">

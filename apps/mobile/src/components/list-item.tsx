@@ -10,6 +10,7 @@ import { SelectionMark } from './selection-mark.tsx';
 import { Text } from './text.tsx';
 import { SPACING, type ColorToken } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 interface ListItemProps {
   title: string;
@@ -40,6 +41,12 @@ export function ListItem({
   isDisabled,
   onPress,
 }: ListItemProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="callout" color="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <Row gap="md" style={[styles.content, isDisabled && styles.disabled]}>
       {icon && <Icon source={icon} size={22} color={color ?? 'textSecondary'} />}
@@ -51,12 +58,9 @@ export function ListItem({
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
       </Column>
-      {value !== undefined && (
-        <Text variant="callout" color="textSecondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       {hasChevron && <Icon source={ChevronRight} color="textSecondary" />}
     </Row>

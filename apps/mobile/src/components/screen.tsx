@@ -5,6 +5,10 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING, type SpacingToken } from './theme.ts';
 import { useColors } from './use-colors.ts';
+import { useIsShortWindow } from './use-is-short-window.ts';
+
+/** With the keyboard open in a short window, a larger margin would push the caret behind the header. */
+const SHORT_WINDOW_CARET_MARGIN = SPACING.xl;
 
 interface ScreenProps {
   /** The title of the platform's stack header. */
@@ -23,6 +27,7 @@ interface ScreenProps {
 export function Screen({ title, fixedHeader, footer, gap = 'lg', caretMargin = 56, children }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View
@@ -34,7 +39,7 @@ export function Screen({ title, fixedHeader, footer, gap = 'lg', caretMargin = 5
       {title !== undefined && <Stack.Screen options={{ title }} />}
       {fixedHeader !== undefined && <View style={[styles.column, styles.fixedHeader]}>{fixedHeader}</View>}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + caretMargin}
+        bottomOffset={footerHeight + (isShortWindow ? SHORT_WINDOW_CARET_MARGIN : caretMargin)}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         contentContainerStyle={[

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { Column } from './column.tsx';
 import { Text } from './text.tsx';
-import { TEXT_STYLES } from './theme.ts';
+import { MAX_FONT_SIZE, TEXT_STYLES } from './theme.ts';
 import { useColors } from './use-colors.ts';
 
 const LINE_HEIGHT_RATIO = TEXT_STYLES.reader.lineHeight / TEXT_STYLES.reader.fontSize;
@@ -30,6 +30,7 @@ export function StoryText({ lines, language, fontSize, wordRange = null }: Story
           <Text
             key={lineIndex}
             variant="reader"
+            maxFontSizeMultiplier={MAX_FONT_SIZE / fontSize}
             accessibilityLanguage={language}
             style={[styles[direction], { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
           >

@@ -32,7 +32,7 @@ export function TabScreen({ title, actions, isFullWidth, children }: TabScreenPr
       ]}
     >
       <View style={[styles.column, !isFullWidth && { maxWidth: MAX_CONTENT_WIDTH }]}>
-        <Row isSpaceBetween style={styles.header}>
+        <Row isSpaceBetween isWrapping style={styles.header}>
           <Text role="heading" variant="display">
             {title}
           </Text>
@@ -47,5 +47,5 @@ export function TabScreen({ title, actions, isFullWidth, children }: TabScreenPr
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
-  header: { minHeight: 60, paddingLeft: SPACING.screen, paddingRight: SPACING.sm },
+  header: { minHeight: 60, alignContent: 'center', rowGap: 0, paddingLeft: SPACING.screen, paddingRight: SPACING.sm },
 });

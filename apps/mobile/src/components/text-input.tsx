@@ -5,7 +5,7 @@ import {
   type TextInputInstance,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { MIN_TARGET_SIZE, SPACING, TEXT_STYLES, type TextVariant } from './theme.ts';
+import { MAX_FONT_SIZE, MIN_TARGET_SIZE, SPACING, TEXT_STYLES, type TextVariant } from './theme.ts';
 import { useColors } from './use-colors.ts';
 
 export type TextInputProps = NativeTextInputProps & {
@@ -24,6 +24,7 @@ export function TextInput({ label, variant = 'body', style, ...props }: TextInpu
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      maxFontSizeMultiplier={MAX_FONT_SIZE / fontSize}
       {...props}
       style={[styles.input, { fontSize, fontFamily, color: colors.textPrimary }, style]}
     />

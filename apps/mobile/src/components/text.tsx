@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { TEXT_STYLES, type ColorToken, type TextVariant } from './theme.ts';
+import { MAX_FONT_SIZE, TEXT_STYLES, type ColorToken, type TextVariant } from './theme.ts';
 import { useColors } from './use-colors.ts';
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorToken; isCentered?: boolean };
@@ -9,6 +9,7 @@ export function Text({ variant = 'body', color = 'textPrimary', isCentered, styl
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SIZE / TEXT_STYLES[variant].fontSize}
       {...props}
       style={[
         TEXT_STYLES[variant],

@@ -92,6 +92,9 @@ export const TEXT_STYLES = {
 };
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** The system's text size enlarges text up to this size. Above it, words break across lines on a phone. */
+export const MAX_FONT_SIZE = 48;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 };
 export type SpacingToken = keyof typeof SPACING;
 

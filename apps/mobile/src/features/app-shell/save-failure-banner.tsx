@@ -5,12 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
 import { useColors } from '../../components/use-colors.ts';
+import { useIsReaderOpen } from '../../components/use-is-reader-open.ts';
 
 export const SaveFailureBanner = observer(function SaveFailureBanner(): ReactNode {
   const { storage } = useAppContext().stores;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  if (!storage.hasFailedWrite) {
+  const isReaderOpen = useIsReaderOpen();
+  if (!storage.hasFailedWrite || isReaderOpen) {
     return null;
   }
   return (

@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppContext } from '../../app-context.ts';
 import { Button } from '../../components/button.tsx';
+import { HeaderButton } from '../../components/header-button.tsx';
 import { TabScreen } from '../../components/tab-screen.tsx';
 import { SPACING } from '../../components/theme.ts';
 import { StartersPrompt } from './starters-prompt.tsx';
@@ -17,11 +18,7 @@ export const DiscoverScreen = observer(function DiscoverScreen(): ReactNode {
     return (
       <TabScreen
         title="Discover"
-        actions={
-          <View style={styles.action}>
-            <Button label="My templates" variant="plain" isCompact onPress={() => router.navigate('/my-templates')} />
-          </View>
-        }
+        actions={<HeaderButton label="My templates" onPress={() => router.navigate('/my-templates')} />}
       >
         <TemplateFeed searchText={searchText} onChangeSearchText={setSearchText} />
       </TabScreen>
@@ -51,6 +48,5 @@ export const DiscoverScreen = observer(function DiscoverScreen(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  action: { paddingRight: SPACING.sm },
   prompt: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.screen },
 });

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { BottomSheet } from '../../components/bottom-sheet.tsx';
+import { ButtonRow } from '../../components/button-row.tsx';
 import { Button } from '../../components/button.tsx';
 import { createFieldSchema } from '../../components/field-schema.ts';
 import { FormTextField } from '../../components/form-text-field.tsx';
-import { Row } from '../../components/row.tsx';
 
 const sentenceSchema = createFieldSchema(STORY_LIMITS.sentenceLength);
 
@@ -44,10 +44,10 @@ export function EditTextSheet({ field, initialText, onSave, onCancel }: EditText
   return (
     <BottomSheet title="Edit for the template" onShow={() => setFocus('text')} onClose={() => void submitForm()}>
       <FormTextField control={control} name="text" label={label} note={note} multiline />
-      <Row gap="md" isWrapping>
+      <ButtonRow>
         <Button label="Cancel" variant="tonal" onPress={onCancel} />
         <Button label="Save" isFlexible onPress={() => void submitForm()} />
-      </Row>
+      </ButtonRow>
     </BottomSheet>
   );
 }

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
+import { ButtonRow } from '../../components/button-row.tsx';
 import { Button } from '../../components/button.tsx';
 import { Column } from '../../components/column.tsx';
 import { formatCount } from '../../components/format-text.ts';
@@ -32,7 +33,7 @@ export const StoryHistoryScreen = observer(function StoryHistoryScreen(): ReactN
     <Screen
       title="History and reminders"
       footer={
-        <Row isWrapping>
+        <ButtonRow>
           <Button label="Read" variant="tonal" onPress={() => router.navigate(`/story/${story.id}/read`)} />
           <Button
             label="Add a reminder"
@@ -40,7 +41,7 @@ export const StoryHistoryScreen = observer(function StoryHistoryScreen(): ReactN
             isFlexible
             onPress={() => router.navigate(`/story/${story.id}/reminder`)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <Row gap="md">

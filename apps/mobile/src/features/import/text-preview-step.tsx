@@ -1,10 +1,10 @@
 import type { ParsedStoryText } from '@social-story/core/export/parse-story-text.ts';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
+import { ButtonRow } from '../../components/button-row.tsx';
 import { Button } from '../../components/button.tsx';
 import { FormTextField } from '../../components/form-text-field.tsx';
 import { formatCount } from '../../components/format-text.ts';
-import { Row } from '../../components/row.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { Text } from '../../components/text.tsx';
 import { PagePreviews } from './page-previews.tsx';
@@ -22,10 +22,10 @@ export function TextPreviewStep({ pages, control, isCreating, onEditText, onCrea
     <Screen
       title="Preview"
       footer={
-        <Row gap="md" isWrapping>
+        <ButtonRow>
           <Button label="Edit text" variant="tonal" onPress={onEditText} />
           <Button label="Create story" isFlexible isDisabled={isCreating} onPress={onCreate} />
-        </Row>
+        </ButtonRow>
       }
     >
       <FormTextField control={control} name="title" label="Title" />

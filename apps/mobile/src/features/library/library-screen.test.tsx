@@ -80,6 +80,15 @@ test.each([
   expect(listShownTitles()).toEqual(expected);
 });
 
+test('archiving offers Undo', async () => {
+  await renderApp({ stories });
+  await chooseHaircutOption('Archive');
+
+  await pressButton('Undo');
+
+  expect(listShownTitles()).toEqual(['Flying', 'Haircut']);
+});
+
 test('an archived story can be moved back', async () => {
   await renderApp({ stories });
   await chooseHaircutOption('Archive');

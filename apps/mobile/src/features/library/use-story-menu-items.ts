@@ -10,6 +10,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useAppContext } from '../../app-context.ts';
 import type { MenuItem } from '../../components/menu-sheet.tsx';
 import { useErrorToast } from '../../components/use-error-toast.ts';
+import { useUndoToast } from '../../components/use-undo-toast.ts';
 import { deleteStory } from '../../use-cases/delete-story.ts';
 import { duplicateStory } from '../../use-cases/duplicate-story.ts';
 import { getLeaveConfirmation } from '../editions/leave-confirmation.ts';
@@ -22,11 +23,13 @@ export function useStoryMenuItems({ story, section }: LibraryEntry): (MenuItem |
   const app = useAppContext();
   const router = useRouter();
   const showError = useErrorToast();
+  const showUndoToast = useUndoToast();
   const isOwned = section === 'mine' || section === 'archived';
   const isSynced = story.ownerId === app.stores.sync.accountId;
 
-  function setStatus(status: Story['status']): void {
+  function setStatus(status: Story['status'], message: string): void {
     app.stores.stories.editStory(story.id, (current) => ({ ...current, status }));
+    showUndoToast(story.id, message);
   }
 
   return [
@@ -37,11 +40,11 @@ export function useStoryMenuItems({ story, section }: LibraryEntry): (MenuItem |
       icon: UserPlus,
       onPress: () => router.navigate(`/story/${story.id}/copy`),
     },
-    section === 'mine' && { title: 'Archive', icon: Archive, onPress: () => setStatus('archived') },
+    section === 'mine' && { title: 'Archive', icon: Archive, onPress: () => setStatus('archived', 'Story archived') },
     section === 'archived' && {
       title: 'Move back to Library',
       icon: ArchiveRestore,
-      onPress: () => setStatus('draft'),
+      onPress: () => setStatus('draft', 'Moved back to your Library'),
     },
     isOwned && {
       title: 'Delete',

@@ -4,7 +4,7 @@ import type { Story } from '@social-story/core/story/story-schema.ts';
 import { useFocusEffect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppContext } from '../../app-context.ts';
 import { Card } from '../../components/card.tsx';
 import { PagePicture } from '../../components/page-picture.tsx';
@@ -13,19 +13,18 @@ import { Screen } from '../../components/screen.tsx';
 import { StoryText } from '../../components/story-text.tsx';
 import { Text } from '../../components/text.tsx';
 import { RADII, TEXT_STYLES } from '../../components/theme.ts';
+import { useIsShortWindow } from '../../components/use-is-short-window.ts';
 import { LevelMeter } from './level-meter.tsx';
 import { PageNavigation } from './page-navigation.tsx';
 import { PageRecorder } from './page-recorder.ts';
 import { RecorderBanners } from './recorder-banners.tsx';
 import { RecorderControls } from './recorder-controls.tsx';
 
-/** In a shorter window a fixed recorder would leave no room for the text, so it scrolls with the text. */
-const MIN_FIXED_RECORDER_WINDOW_HEIGHT = 600;
-
 /** Must be keyed by `page.id`. Leaving the page stops its recording and saves it. */
 export const PageNarration = observer(function PageNarration({ story, page }: { story: Story; page: Page }): ReactNode {
   const app = useAppContext();
-  const isRecorderFixed = useWindowDimensions().height >= MIN_FIXED_RECORDER_WINDOW_HEIGHT;
+  // In a short window a fixed recorder would leave no room for the text.
+  const isRecorderFixed = !useIsShortWindow();
   const [recorder] = useState(() => new PageRecorder(app, { storyId: story.id, pageId: page.id }));
   useFocusEffect(useCallback(() => () => void recorder.stop(), [recorder]));
 

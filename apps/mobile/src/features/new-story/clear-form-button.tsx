@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
-import { Button } from '../../components/button.tsx';
+import { HeaderButton } from '../../components/header-button.tsx';
 import { useToast } from '../../components/use-toast.ts';
 import { createEmptyForm } from '../../storage/new-story-form.ts';
 
@@ -17,11 +17,10 @@ export const ClearFormButton = observer(function ClearFormButton(): ReactNode {
   }
 
   return (
-    <Button
+    <HeaderButton
       label="Clear"
       accessibilityLabel="Clear all answers"
-      variant="plain"
-      isCompact
+
       isDisabled={isEqual(form, createEmptyForm())}
       onPress={clearForm}
     />

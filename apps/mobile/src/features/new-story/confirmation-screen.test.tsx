@@ -3,7 +3,7 @@ import { createUniqueEmail } from '@social-story/test/app/mail-inbox.ts';
 import { renderAnsweredForm } from '@social-story/test/app/render-answered-form.ts';
 import { launchApp, type RenderedApp } from '@social-story/test/app/render-app.tsx';
 import { completeSignIn, pressButton } from '@social-story/test/app/user-actions.ts';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { revokeSession } from '../../api/auth.ts';
 import { refreshAccount } from '../../use-cases/account.ts';
 
@@ -60,14 +60,34 @@ test('an expired session leads to Sign in and back to the same answers', async (
   expect(await screen.findByText("[name]'s teddy")).toBeOnTheScreen();
 });
 
-test('after a restart the Library offers the draft whose response was lost', async () => {
-  const { services } = await renderConfirmation();
-  dropNextResponse(services, '/draft');
-  await pressButton('Send and write');
-  await screen.findByText(/didn't arrive/);
+describe('after a restart, the draft whose response was lost', () => {
+  async function restartWithLostDraft(): Promise<RenderedApp> {
+    const { services } = await renderConfirmation();
+    dropNextResponse(services, '/draft');
+    await pressButton('Send and write');
+    await screen.findByText(/didn't arrive/);
+    return launchApp(services);
+  }
 
-  await launchApp(services);
-  await pressButton('Get draft');
+  test('opens from the Library', async () => {
+    await restartWithLostDraft();
 
-  expect(await screen.findByText(/^AI draft/)).toBeOnTheScreen();
+    await pressButton('Get draft');
+
+    expect(await screen.findByText(/^AI draft/)).toBeOnTheScreen();
+  });
+
+  test('does not open above a screen that the user has moved to', async () => {
+    const { services, stores, queryClient } = await restartWithLostDraft();
+    const navigation = Promise.withResolvers<null>();
+    interceptNextRequest(services, '/draft', (sendRequest) => navigation.promise.then(sendRequest));
+    await pressButton('Get draft');
+    await pressButton('Import a story');
+
+    navigation.resolve(null);
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+    expect(stores.stories.listRecords()).toHaveLength(1);
+    expect(screen.queryByText(/^AI draft/)).toBeNull();
+  });
 });

@@ -5,9 +5,9 @@ import { Divider } from '../../components/divider.tsx';
 import { formatAgeBand } from '../../components/format-text.ts';
 import { ListSection } from '../../components/list-section.tsx';
 import { MaskedText } from '../../components/masked-text.tsx';
-import { Row } from '../../components/row.tsx';
 import { Text } from '../../components/text.tsx';
 import { SPACING } from '../../components/theme.ts';
+import { useIsLargeText } from '../../components/use-is-large-text.ts';
 
 /** Keyed by every field of the request, so a new field does not compile until it is shown. */
 type RequestRows = Record<
@@ -28,6 +28,7 @@ function getRequestRows({ answers, ageBand }: DraftRequest): RequestRows {
 }
 
 export function DraftRequestSummary({ request }: { request: DraftRequest }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <ListSection>
       {Object.values(getRequestRows(request)).map(
@@ -35,12 +36,12 @@ export function DraftRequestSummary({ request }: { request: DraftRequest }): Rea
           text !== undefined && (
             <View key={label}>
               <Divider />
-              <Row gap="md" style={styles.row}>
-                <Text variant="callout" color="textSecondary" style={styles.label}>
+              <View style={[styles.field, !isLargeText && styles.row]}>
+                <Text variant="callout" color="textSecondary" style={!isLargeText && styles.label}>
                   {label}
                 </Text>
                 <MaskedText variant="calloutStrong" text={text} />
-              </Row>
+              </View>
             </View>
           ),
       )}
@@ -49,6 +50,7 @@ export function DraftRequestSummary({ request }: { request: DraftRequest }): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingVertical: SPACING.md },
+  field: { paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.md },
   label: { width: '32%', flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import Cloud from 'lucide-react-native/icons/cloud';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -14,10 +14,12 @@ import { DRAFT_ERROR_MESSAGES } from './draft-error-messages.ts';
 export const PendingDraftBanner = observer(function PendingDraftBanner(): ReactNode {
   const app = useAppContext();
   const router = useRouter();
+  const navigation = useNavigation();
   const showError = useErrorToast(DRAFT_ERROR_MESSAGES);
   const completion = useMutation({
     mutationFn: (pending: PendingDraft) => completePendingDraft(app, pending),
-    onSuccess: (story) => router.navigate(`/story/${story.id}`),
+    // The Library stays mounted below any screen that the user opens meanwhile, such as the Reader.
+    onSuccess: (story) => navigation.isFocused() && router.navigate(`/story/${story.id}`),
     onError: showError,
   });
   const pendingDraft = findPendingDraft(app);

@@ -38,7 +38,7 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactNode 
           Social Story Creator
         </Text>
         <Text role="heading" variant="display" isCentered>
-          {'Know what to expect,\none page at a time'}
+          Know what to expect, one&nbsp;page at&nbsp;a&nbsp;time
         </Text>
         <Text color="textSecondary" isCentered>
           Write calm picture stories that show a child what will happen and what can help.

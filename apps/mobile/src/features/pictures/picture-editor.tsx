@@ -1,6 +1,7 @@
 import { buildPicturePrompt } from '@social-story/core/pictures/build-picture-prompt.ts';
 import { getPageNumber } from '@social-story/core/story/story-content.ts';
 import type { PageImage, SymbolImage } from '@social-story/core/story/page-schema.ts';
+import { isEqual } from 'es-toolkit';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -9,6 +10,7 @@ import { Button } from '../../components/button.tsx';
 import { Note } from '../../components/note.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { SegmentedControl } from '../../components/segmented-control.tsx';
+import { useDiscardGuard } from '../../components/use-discard-guard.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
 import { useSymbolCatalog } from '../../components/use-symbol-catalog.ts';
 import { useUndoToast } from '../../components/use-undo-toast.ts';
@@ -51,11 +53,18 @@ export function PictureEditor({ story, page }: StoryPage): ReactNode {
   const symbolImage = symbolDraft ?? (page.image?.source === 'symbol' ? page.image : EMPTY_SYMBOL_IMAGE);
   const shownImage = source === 'symbol' && symbolDraft ? symbolDraft : page.image;
   const prompt = buildPicturePrompt(story, page);
+  const hasUnsavedSymbols = !isEqual(shownImage, page.image);
+  const { disableGuard, discardSheet } = useDiscardGuard({
+    hasChanges: hasUnsavedSymbols,
+    title: 'Discard these symbols?',
+    message: 'To keep them, tap “Use this picture”.',
+  });
 
   function confirmPicture(): void {
-    if (shownImage !== page.image) {
+    if (hasUnsavedSymbols) {
       setPageImage(app, target, shownImage);
     }
+    disableGuard();
     goBack();
   }
 
@@ -136,6 +145,7 @@ export function PictureEditor({ story, page }: StoryPage): ReactNode {
           onClose={() => setIsColorsSheetOpen(false)}
         />
       )}
+      {discardSheet}
     </Screen>
   );
 }

@@ -71,11 +71,12 @@ test('a picture without symbols cannot be used', async () => {
   expect(screen.getByRole('button', { name: 'Use this picture' })).toBeDisabled();
 });
 
-test('going back keeps the earlier symbols', async () => {
+test('going back discards the new symbols only after asking', async () => {
   await openSymbols(['tooth']);
 
   await pressControl('checkbox', 'Teddy bear');
   await navigateBack();
+  await pressButton('Discard');
 
   expect(getPageImage()).toMatchObject({ symbolIds: ['tooth'] });
 });

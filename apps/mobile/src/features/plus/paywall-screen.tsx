@@ -7,6 +7,7 @@ import { useAppContext } from '../../app-context.ts';
 import { Banner } from '../../components/banner.tsx';
 import { Button } from '../../components/button.tsx';
 import { ErrorBanner } from '../../components/error-banner.tsx';
+import { HeaderButton } from '../../components/header-button.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { useGoBack } from '../../components/use-go-back.ts';
 import { useToast } from '../../components/use-toast.ts';
@@ -64,7 +65,7 @@ export const PaywallScreen = observer(function PaywallScreen(): ReactNode {
   }
 
   function renderRestoreButton(): ReactNode {
-    return <Button label="Restore purchase" variant="plain" isCompact isDisabled={isPending} onPress={startRestore} />;
+    return <HeaderButton label="Restore purchase" isDisabled={isPending} onPress={startRestore} />;
   }
 
   function renderMainAction(): ReactNode {

@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
+import { useIsShortWindow } from '../../components/use-is-short-window.ts';
 
 const MIN_REGULAR_WIDTH = 375;
-const MIN_REGULAR_HEIGHT = 600;
 
-/** True on the smallest phones, and on any phone in landscape. */
 export function useIsSmallWindow(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH || isShortWindow;
 }

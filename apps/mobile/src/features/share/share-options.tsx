@@ -9,10 +9,10 @@ import { useState, type ReactNode } from 'react';
 import { useAppContext } from '../../app-context.ts';
 import { formatMissingMedia, getFileErrorMessage } from '../../components/archive-messages.ts';
 import { Banner } from '../../components/banner.tsx';
+import { ButtonRow } from '../../components/button-row.tsx';
 import { Button } from '../../components/button.tsx';
 import { ListItem } from '../../components/list-item.tsx';
 import { ListSection } from '../../components/list-section.tsx';
-import { Row } from '../../components/row.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { useFileTask } from '../../components/use-file-task.ts';
 import { shareStory, type ShareTarget } from '../../use-cases/share-story.ts';
@@ -35,7 +35,7 @@ export const ShareOptions = observer(function ShareOptions({ story }: { story: S
       {missingMedia.length > 0 && (
         <Banner tone="warning" message={`Not on this device, so left out: ${formatMissingMedia(missingMedia)}.`} />
       )}
-      <Row gap="md" isWrapping>
+      <ButtonRow>
         <Button
           label="Print"
           icon={Printer}
@@ -52,7 +52,7 @@ export const ShareOptions = observer(function ShareOptions({ story }: { story: S
           isLoading={runningKind === 'pdf'}
           onPress={() => task.start({ kind: 'pdf', layout })}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

@@ -27,6 +27,12 @@ test.each([
   expect(screen.queryByText('Another version of page 1')).toBeNull();
 });
 
+test('the top of Studio names the page that has a conflict', async () => {
+  await renderStudio({ pages });
+
+  expect(screen.getByText('Choose a version of page 1 below.')).toBeOnTheScreen();
+});
+
 test('a page moves past a page and its conflict copy in one step', async () => {
   const { getStory } = await renderStudio({ pages });
 

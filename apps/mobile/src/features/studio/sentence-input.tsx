@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { useAppContext } from '../../app-context.ts';
 import { TextField } from '../../components/text-field.tsx';
@@ -15,15 +15,18 @@ interface SentenceInputProps {
 export function SentenceInput({ text, onChangeText, onBackspaceWhenEmpty }: SentenceInputProps): ReactNode {
   const { clock } = useAppContext().services;
   const lastChangeTimeMs = useRef(0);
+  const [hasFocused, setHasFocused] = useState(false);
 
   function handleChangeText(changedText: string): void {
     lastChangeTimeMs.current = clock.now().getTime();
     onChangeText(changedText);
   }
 
-  function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
     const isNewKeystroke = clock.now().getTime() - lastChangeTimeMs.current > SAME_KEYSTROKE_MS;
-    if (nativeEvent.key === 'Backspace' && text === '' && isNewKeystroke) {
+    if (event.nativeEvent.key === 'Backspace' && text === '' && isNewKeystroke) {
+      // The key must not also delete a character from the sentence that takes the focus.
+      event.preventDefault();
       onBackspaceWhenEmpty();
     }
   }
@@ -37,6 +40,9 @@ export function SentenceInput({ text, onChangeText, onBackspaceWhenEmpty }: Sent
       multiline
       scrollEnabled={false}
       value={text}
+      // Only the initial position of the caret is controlled.
+      selection={hasFocused ? undefined : { start: text.length, end: text.length }}
+      onFocus={() => setHasFocused(true)}
       onChangeText={handleChangeText}
       onKeyPress={handleKeyPress}
     />

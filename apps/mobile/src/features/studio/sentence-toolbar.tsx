@@ -1,6 +1,7 @@
 import { sentenceTypeSchema, type Sentence } from '@social-story/core/story/page-schema.ts';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,6 +15,7 @@ import { MenuSheet, type MenuItem } from '../../components/menu-sheet.tsx';
 import { Row } from '../../components/row.tsx';
 import { SENTENCE_TYPES } from '../../components/sentence-types.ts';
 import { SPACING } from '../../components/theme.ts';
+import { useIsLargeText } from '../../components/use-is-large-text.ts';
 import type { SentenceEditor } from './sentence-editor.ts';
 
 interface SentenceToolbarProps {
@@ -25,6 +27,8 @@ interface SentenceToolbarProps {
 /** The bar above the keyboard while a sentence is focused. */
 export function SentenceToolbar({ sentenceEditor, sentence, canTagAutomatically }: SentenceToolbarProps): ReactNode {
   const [isTagSheetOpen, setIsTagSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const doneButton = { label: 'Done', variant: 'plain', onPress: () => sentenceEditor.setFocus(null) } as const;
   const tagLabel = SENTENCE_TYPES[sentence.type].label;
   const tagItems = sentenceTypeSchema.options.map((type): MenuItem => ({
     title: SENTENCE_TYPES[type].label,
@@ -64,7 +68,7 @@ export function SentenceToolbar({ sentenceEditor, sentence, canTagAutomatically 
           { title: 'Delete sentence', icon: Trash, color: 'danger', onPress: () => sentenceEditor.deleteFocused() },
         ]}
       />
-      <Button label="Done" variant="plain" onPress={() => sentenceEditor.setFocus(null)} />
+      {isLargeText ? <IconButton {...doneButton} icon={Check} /> : <Button {...doneButton} />}
       {isTagSheetOpen && (
         <MenuSheet title="What does this sentence do?" items={tagItems} onClose={() => setIsTagSheetOpen(false)} />
       )}

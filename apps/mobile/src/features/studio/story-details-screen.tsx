@@ -47,12 +47,16 @@ export const StoryDetailsScreen = observer(function StoryDetailsScreen(): ReactN
     <Screen title="Title and details" gap="xl" footer={<Button label="Done" onPress={goBack} />}>
       <AutosaveTextField
         label="Title"
+        multiline
+        submitBehavior="blurAndSubmit"
         initialText={story.title}
         schema={titleSchema}
         onSave={(title) => editDetails((current) => ({ ...current, title }))}
       />
       <AutosaveTextField
         label="Situation"
+        multiline
+        submitBehavior="blurAndSubmit"
         initialText={story.situation}
         schema={situationSchema}
         onSave={(situation) => editDetails((current) => ({ ...current, situation }))}

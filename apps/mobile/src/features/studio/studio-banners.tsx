@@ -1,6 +1,7 @@
-import { listOrdinaryPages } from '@social-story/core/story/story-content.ts';
+import { listOrdinaryPages, listSentenceTexts } from '@social-story/core/story/story-content.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
 import { illustrateStory } from '@social-story/core/symbols/illustrate-story.ts';
+import { listConflictCopies } from '@social-story/core/sync/conflicts.ts';
 import Eye from 'lucide-react-native/icons/eye';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -14,6 +15,12 @@ import { Note } from '../../components/note.tsx';
 import { useSymbolCatalog } from '../../components/use-symbol-catalog.ts';
 import type { Studio } from './create-studio.ts';
 
+/** Names the first page that has a conflict copy, which can be far down a long story. */
+function formatConflictNotice(story: Story): string {
+  const pageIndex = listOrdinaryPages(story).findIndex(({ id }) => listConflictCopies(story, id).length > 0);
+  return `Choose a version of page ${pageIndex + 1} below.`;
+}
+
 export const StudioBanners = observer(function StudioBanners({
   studio,
   story,
@@ -25,7 +32,9 @@ export const StudioBanners = observer(function StudioBanners({
   const catalog = useSymbolCatalog();
   const { storyEditor, sentenceEditor } = studio;
   const isUnreviewedAiDraft = storyEditor.isAiWritten && story.status === 'draft';
-  const hasPageWithoutPicture = listOrdinaryPages(story).some((page) => page.image === null);
+  const pages = listOrdinaryPages(story);
+  const pagesWithoutPicture = pages.filter((page) => page.image === null);
+  const hasTextToIllustrate = pagesWithoutPicture.some((page) => listSentenceTexts(page).length > 0);
 
   function markReady(): void {
     storyEditor.applyEdit((current) => ({ ...current, status: 'ready' }));
@@ -44,6 +53,7 @@ export const StudioBanners = observer(function StudioBanners({
   return (
     <>
       {storyEditor.isStarter && <Note icon={Pencil} text="Starter story. Change anything to make your own copy." />}
+      {pages.length < story.pages.length && <Banner tone="warning" message={formatConflictNotice(story)} />}
       {isUnreviewedAiDraft && (
         <Banner
           icon={Sparkles}
@@ -51,13 +61,13 @@ export const StudioBanners = observer(function StudioBanners({
           action={{ label: 'Mark ready', onPress: markReady }}
         />
       )}
-      {hasPageWithoutPicture && (
+      {pagesWithoutPicture.length > 0 && (
         <Button
           label="Add pictures"
           icon={Images}
           variant="tonal"
           isCompact
-          isDisabled={!catalog}
+          isDisabled={!catalog || !hasTextToIllustrate}
           onPress={addPictures}
         />
       )}

@@ -7,6 +7,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button.tsx';
 import { Row } from '../../components/row.tsx';
+import { useIsLargeText } from '../../components/use-is-large-text.ts';
 import type { SentenceEditor } from './sentence-editor.ts';
 import { SentenceToolbar } from './sentence-toolbar.tsx';
 
@@ -18,6 +19,7 @@ export const StudioFooter = observer(function StudioFooter({
   story: Story;
 }): ReactNode {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { focusedSentence } = sentenceEditor;
   if (focusedSentence) {
     return (
@@ -30,7 +32,13 @@ export const StudioFooter = observer(function StudioFooter({
   }
   return (
     <Row gap="md" isWrapping>
-      <Button label="Share" icon={Share} variant="tonal" onPress={() => router.navigate(`/story/${story.id}/share`)} />
+      <Button
+        label="Share"
+        icon={Share}
+        variant="tonal"
+        isFlexible={isLargeText}
+        onPress={() => router.navigate(`/story/${story.id}/share`)}
+      />
       <Button label="Read" icon={BookOpen} isFlexible onPress={() => router.navigate(`/story/${story.id}/read`)} />
     </Row>
   );

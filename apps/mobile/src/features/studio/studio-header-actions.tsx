@@ -23,7 +23,10 @@ export const StudioHeaderActions = observer(function StudioHeaderActions({
       {canEdit && (
         <IconButton label="Undo last change" icon={Undo} isDisabled={!canUndo} onPress={() => storyEditor.undoEdit()} />
       )}
-      {canEdit && canRedo && <IconButton label="Redo" icon={Redo} onPress={() => storyEditor.redoEdit()} />}
+      {/* Shown before it is enabled. If an undo added it, a second tap on Undo would land on Redo. */}
+      {canEdit && (canUndo || canRedo) && (
+        <IconButton label="Redo" icon={Redo} isDisabled={!canRedo} onPress={() => storyEditor.redoEdit()} />
+      )}
       <IconButton label="Story options" icon={Ellipsis} onPress={onOpenMenu} />
     </Row>
   );

@@ -3,7 +3,7 @@ import { renderApp } from '@social-story/test/app/render-app.tsx';
 import { renderStudio } from '@social-story/test/app/render-studio.ts';
 import { fillField, pressButton, pressControl } from '@social-story/test/app/user-actions.ts';
 import { createTestPage, listPageTexts } from '@social-story/test/fakes/create-test-story.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const pages = [createTestPage(['A bus.']), createTestPage(['A dog.'])];
 
@@ -53,6 +53,14 @@ describe('pages', () => {
     expect(listPageTexts(getStory())).toEqual([['A bus.'], ['A dog.'], ['']]);
   });
 
+  test('Redo appears with the first edit, so that an undo does not move the buttons', async () => {
+    await renderStudio({ pages });
+
+    await pressButton('Add a page');
+
+    expect(screen.getByRole('button', { name: 'Redo' })).toBeDisabled();
+  });
+
   test('the reorder screen moves a page by an accessibility action', async () => {
     const { getStory } = await renderStudio({ pages });
     await pressButton('Story options');
@@ -73,6 +81,15 @@ describe('"Add pictures"', () => {
     await pressButton('Add pictures');
 
     expect(getStory()?.pages.map(({ image }) => image?.source)).toEqual(['symbol', 'symbol']);
+  });
+
+  test('is disabled until a page has words', async () => {
+    const { queryClient } = await renderStudio({ pages: [createTestPage([''])] });
+
+    // The button is also disabled while the symbols load.
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    expect(screen.getByRole('button', { name: 'Add pictures' })).toBeDisabled();
   });
 
   test('is one undo step', async () => {
@@ -105,6 +122,15 @@ describe('details', () => {
       situation: 'Riding to school',
       answers: { readerName: 'Maya', ageBand: '13+' },
     });
+  });
+
+  test('a line break pasted into the title is saved as a space', async () => {
+    const { getStory } = await renderStudio({ pages });
+    await openDetails();
+
+    await fillField('Title', 'The\nbus');
+
+    expect(getStory()?.title).toBe('The bus');
   });
 
   test('a title past the limit is not saved, and the error names the limit', async () => {

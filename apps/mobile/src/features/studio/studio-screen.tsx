@@ -7,6 +7,8 @@ import { useAppContext } from '../../app-context.ts';
 import { Button } from '../../components/button.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { StoryNotFound } from '../../components/story-not-found.tsx';
+import { useIsLargeText } from '../../components/use-is-large-text.ts';
+import { useIsShortWindow } from '../../components/use-is-short-window.ts';
 import { useToast } from '../../components/use-toast.ts';
 import { createStudio } from './create-studio.ts';
 import { PageList } from './page-list.tsx';
@@ -23,6 +25,8 @@ export const StudioScreen = observer(function StudioScreen(): ReactNode {
   const { services, stores } = useAppContext();
   const { storyId } = useLocalSearchParams<{ storyId: string }>();
   const showToast = useToast();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const studio = useMemo(
     () => createStudio({ services, stores, showMessage: (message) => showToast({ message }) }, storyId),
@@ -52,14 +56,18 @@ export const StudioScreen = observer(function StudioScreen(): ReactNode {
   if (!story) {
     return <StoryNotFound />;
   }
+  // A fixed meter would leave no room for large text, or for a sentence above the keyboard in a short window.
+  const isMeterScrolling = isLargeText || (isShortWindow && sentenceEditor.focusedSentence !== undefined);
+  const meter = <StoryBalance story={story} />;
   return (
     <Screen
       gap="md"
       caretMargin={CARET_MARGIN}
-      fixedHeader={<StoryBalance story={story} />}
+      fixedHeader={isMeterScrolling ? undefined : meter}
       footer={<StudioFooter sentenceEditor={sentenceEditor} story={story} />}
     >
       <Stack.Screen options={headerOptions} />
+      {isMeterScrolling && meter}
       <StudioBanners studio={studio} story={story} />
       <PageList studio={studio} story={story} />
       {!storyEditor.isReadOnly && <Button label="Add a page" icon={Plus} variant="plain" onPress={addLastPage} />}

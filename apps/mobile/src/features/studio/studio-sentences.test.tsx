@@ -8,9 +8,20 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const pages = [createTestPage(['The door is blue.', 'The chair is big.'])];
 
-function pressBackspace(): Promise<unknown> {
-  return fireEvent(screen.getByLabelText('Sentence'), 'keyPress', { nativeEvent: { key: 'Backspace' } });
+function pressBackspace(preventDefault = jest.fn()): Promise<unknown> {
+  return fireEvent(screen.getByLabelText('Sentence'), 'keyPress', {
+    nativeEvent: { key: 'Backspace' },
+    preventDefault,
+  });
 }
+
+test('the caret starts at the end of the sentence', async () => {
+  await renderStudio({ pages });
+
+  await pressButton(/^The door is blue/);
+
+  expect(screen.getByLabelText('Sentence')).toHaveProp('selection', { start: 17, end: 17 });
+});
 
 test('Return starts the next sentence', async () => {
   const { user, getStory } = await renderStudio({ pages });
@@ -32,6 +43,16 @@ test('Backspace in an empty sentence removes it and focuses the previous one', a
 
   expect(listPageTexts(getStory())).toEqual([['The door is blue.']]);
   expect(screen.getByLabelText('Sentence')).toHaveDisplayValue('The door is blue.');
+});
+
+test('the Backspace that removes a sentence does not reach the previous one', async () => {
+  await renderStudio({ pages: [createTestPage(['The door is blue.', ''])] });
+  await pressButton('Write a sentence');
+  const preventDefault = jest.fn();
+
+  await pressBackspace(preventDefault);
+
+  expect(preventDefault).toHaveBeenCalled();
 });
 
 test('the Backspace that empties a sentence does not remove it, even if it is reported after the change', async () => {

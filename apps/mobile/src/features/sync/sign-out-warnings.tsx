@@ -30,8 +30,8 @@ export function SignOutWarnings({ effects }: { effects: SignOutEffects }): React
       )}
       {removableCount > 0 && (
         <Text color="textSecondary">
-          Your account has {removableCount} of the stories on this device. If you remove them here, their reading
-          history and reminders are deleted. Your other stories stay.
+          {formatCount(removableCount, 'story is', 'stories are')} synced to your account. Removing synced stories from
+          this device also deletes their reading history and reminders. Your other stories stay.
         </Text>
       )}
     </>
