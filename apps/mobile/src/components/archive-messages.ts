@@ -35,6 +35,8 @@ function describeArchiveError({ code, subject }: ArchiveError): string {
       return `${describeEntry(subject)} in this file is too large. The limit is ${getMaxEntryBytes(subject) / 1e6} MB.`;
     case 'story_too_large':
       return `“${subject}” is too long for a file. The limit is ${MAX_ARCHIVED_PAGE_COUNT} pages and ${STORY_LIMITS.documentBytes / 1e6} MB of text.`;
+    case 'archive_too_large':
+      return 'A backup can hold up to 4 GB. Use sync to move your stories, or send each as a story file.';
     case 'newer_version':
       return 'This file was made by a newer version of the app. Update the app, then try again.';
     case 'invalid_encoding':

@@ -9,7 +9,7 @@ import { endSession } from './end-session.ts';
 import { removeStoryData } from './remove-story-data.ts';
 
 /** A paid picture can be saved only into a story that is on the device. */
-function isRemovable({ pendingPictures }: Stores, record: StoryRecord): boolean {
+export function isRemovable({ pendingPictures }: Stores, record: StoryRecord): boolean {
   return isCompleteOnServer(record) && pendingPictures.listStoryGenerations(record.local.id).length === 0;
 }
 

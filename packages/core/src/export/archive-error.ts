@@ -12,7 +12,8 @@ export type ArchiveErrorCode =
   | 'invalid_encoding'
   | 'invalid_json'
   | 'invalid_field'
-  | 'story_too_large';
+  | 'story_too_large'
+  | 'archive_too_large';
 
 /** An archive cannot be read or written because of its content. A failed read or write is another error. */
 export class ArchiveError extends Error {

@@ -1,8 +1,6 @@
 import { createEmptyAnswers } from './answers-schema.ts';
 import type { EditContext } from './create-story.ts';
-import { STORY_LIMITS, StoryLimitError, type StoryLimitName } from './limits.ts';
-import type { Page } from './page-schema.ts';
-import { maskReaderName, unmaskReaderName } from './reader-name.ts';
+import { replaceReaderName } from './replace-reader-name.ts';
 import { listOrdinaryPages } from './story-content.ts';
 import type { Story } from './story-schema.ts';
 
@@ -22,36 +20,15 @@ export function copyStoryForReader(
   { previousName, readerName }: { previousName: string; readerName: string },
   context: EditContext,
 ): Story {
-  function replaceName(text: string, limitName: StoryLimitName): string {
-    const replacedText = unmaskReaderName(maskReaderName(text, previousName), readerName);
-    if (replacedText.length > STORY_LIMITS[limitName]) {
-      throw new StoryLimitError(limitName);
-    }
-    return replacedText;
-  }
-
-  function copyPage(page: Page): Page {
-    return {
-      ...page,
-      sentences: page.sentences.map((sentence) => ({
-        ...sentence,
-        text: replaceName(sentence.text, 'sentenceLength'),
-      })),
-      image: page.image?.source === 'symbol' ? page.image : null,
-      narration: null,
-      activity: page.activity && {
-        ...page.activity,
-        prompt: replaceName(page.activity.prompt, 'activityPromptLength'),
-      },
-    };
-  }
-
-  return {
+  const copy: Story = {
     ...copyStory(story, context),
-    title: replaceName(story.title, 'titleLength'),
-    situation: replaceName(story.situation, 'situationLength'),
     answers: { ...createEmptyAnswers(), readerName, ageBand: story.answers.ageBand },
     sceneElements: [],
-    pages: listOrdinaryPages(story).map(copyPage),
+    pages: listOrdinaryPages(story).map((page) => ({
+      ...page,
+      image: page.image?.source === 'symbol' ? page.image : null,
+      narration: null,
+    })),
   };
+  return replaceReaderName(copy, previousName);
 }

@@ -29,7 +29,8 @@ function hasUniqueIds(items: { id: string }[]): boolean {
 
 export const storySchema = z.object({
   schemaVersion: z.literal(STORY_SCHEMA_VERSION),
-  id: z.uuid(),
+  /** In lower case, as the server reports it. */
+  id: z.uuid().toLowerCase(),
   /** Null until an account first syncs the story. */
   ownerId: z.uuid().nullable(),
   title: createTextSchema(STORY_LIMITS.titleLength),

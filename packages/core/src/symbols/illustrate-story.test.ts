@@ -83,7 +83,7 @@ test('does not read another language as English', () => {
   expect(image?.symbolIds).toEqual(['open-book']);
 });
 
-test.each(['I see a giraffe.', 'A kite and a balloon.', ''])(
+test.each(['I see a giraffe.', 'A kite and a balloon.'])(
   'varies the picture of adjacent pages that read %j',
   (text) => {
     const [firstImage, secondImage] = createImages({ pages: createPages([text, text]) });
@@ -99,7 +99,11 @@ test('avoids the picture of the next page in any skin tone', () => {
 });
 
 test('fills a blank page between the two neutral pictures', () => {
-  const pages = [createIllustratedPage('speech-balloon'), createTestPage([]), createIllustratedPage('open-book')];
+  const pages = [
+    createIllustratedPage('speech-balloon'),
+    createTestPage(['Zzz qqq.']),
+    createIllustratedPage('open-book'),
+  ];
 
   expect(createImages({ pages })[1]?.symbolIds).toEqual(['star']);
 });
@@ -137,4 +141,8 @@ test('changes nothing but the images of its result', () => {
   const result = illustrateStory(story, catalog, 'default');
 
   expect({ ...result, pages: result.pages.map((page) => ({ ...page, image: null })) }).toEqual(story);
+});
+
+test('leaves a page with no words blank', () => {
+  expect(createImages({ pages: createPages([' ']) })).toEqual([]);
 });

@@ -77,7 +77,7 @@ function chooseTint(symbolIds: string[], pageIndex: number, neighborImages: Symb
   return tints.find((tint) => neighborImages.every((image) => image.tint !== tint)) ?? 'mint';
 }
 
-/** Gives a symbol picture to every ordinary page that has no image. Other pages and all timestamps are unchanged. */
+/** Gives a symbol picture to every ordinary page with words and no image. Other pages and all timestamps are unchanged. */
 export function illustrateStory(story: Story, catalog: SymbolCatalog, skinTone: SkinTone): Story {
   const pages = listOrdinaryPages(story);
   const texts = [[story.title, story.situation], ...pages.map(listSentenceTexts)];
@@ -85,7 +85,7 @@ export function illustrateStory(story: Story, catalog: SymbolCatalog, skinTone: 
   const topicMatch = topicMatches?.[0];
 
   for (const [pageIndex, page] of pages.entries()) {
-    if (page.image !== null) {
+    if (page.image !== null || listSentenceTexts(page).length === 0) {
       continue;
     }
     const neighborImages = [pages[pageIndex - 1]?.image, pages[pageIndex + 1]?.image].filter(

@@ -121,3 +121,12 @@ test('a story file that is picked as a backup is recognized', async () => {
 
   expect(await screen.findByRole('button', { name: 'Add to my library' })).toBeVisible();
 });
+
+test('says that a story that could not be opened is left out', async () => {
+  const { services } = await loadArchiveDevice(createMediaStory());
+  services.keyValueStorage.items.set(`story/${services.createUuid()}`, '{"local":');
+
+  await launchApp(services, '/backup');
+
+  expect(await screen.findByText("The backup leaves out 1 story that couldn't be opened.")).toBeOnTheScreen();
+});

@@ -26,6 +26,7 @@ export const BackupScreen = observer(function BackupScreen(): ReactNode {
   const router = useRouter();
   const { start, cancel, isRunning, progress, result, error } = useFileTask((options) => exportBackup(app, options));
   const storyCount = listBackupStories(app.stores).length;
+  const unreadableCount = app.stores.stories.countUnreadableRecords();
 
   if (result) {
     return <BackupReady {...result} />;
@@ -67,6 +68,12 @@ export const BackupScreen = observer(function BackupScreen(): ReactNode {
         <ListItem title="Pictures and narration" icon={ImageIcon} />
         <ListItem title="Answers, readings and reminders" icon={History} />
       </ListSection>
+      {unreadableCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`The backup leaves out ${formatCount(unreadableCount, 'story', 'stories')} that couldn't be opened.`}
+        />
+      )}
       <Note icon={Lock} text="Anyone who has the file can open it, so keep it private." />
     </Screen>
   );

@@ -1,5 +1,6 @@
+import { accountSchema } from '@social-story/core/api/account.ts';
 import { createUniqueEmail, readSignInCode } from '@social-story/test/app/mail-inbox.ts';
-import { renderApp } from '@social-story/test/app/render-app.tsx';
+import { launchApp, renderApp } from '@social-story/test/app/render-app.tsx';
 import { fillField, pressButton } from '@social-story/test/app/user-actions.ts';
 import { createFakeServices } from '@social-story/test/fakes/create-fake-services.ts';
 import { act, screen } from '@testing-library/react-native';
@@ -84,4 +85,16 @@ test('device sign-in is disabled without a screen lock', async () => {
 
   await screen.findByText(/set a screen lock/);
   expect(screen.getByRole('button', { name: 'Sign in with this device' })).toBeDisabled();
+});
+
+test('an expired device account that has an address is offered email sign-in only', async () => {
+  const { services, stores } = await renderApp({ account: {} });
+  const { session } = stores;
+  session.updateAccount(accountSchema.parse({ ...session.account, signInMethod: 'device' }));
+  await act(() => session.expireSession());
+
+  await launchApp(services, '/sign-in');
+
+  await screen.findByText(/^You were signed out. Your stories and answers/);
+  expect(screen.queryByRole('button', { name: 'Sign in with this device' })).toBeNull();
 });

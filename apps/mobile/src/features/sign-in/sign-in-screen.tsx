@@ -42,7 +42,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
       initialEmail={email}
       onCodeSent={showCodeStep}
     >
-      {expiredAccount?.signInMethod !== 'email' && <DeviceSignInOption />}
+      {!expiredAccount?.email && <DeviceSignInOption />}
     </EmailStep>
   );
 });

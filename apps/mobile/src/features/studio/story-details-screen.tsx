@@ -1,4 +1,4 @@
-import type { StoryAnswers } from '@social-story/core/story/answers-schema.ts';
+import type { AgeBand } from '@social-story/core/story/answers-schema.ts';
 import { setStoryLanguage } from '@social-story/core/story/edit-sentences.ts';
 import { STORY_LIMITS } from '@social-story/core/story/limits.ts';
 import type { Story } from '@social-story/core/story/story-schema.ts';
@@ -15,11 +15,12 @@ import { SelectItem } from '../../components/select-item.tsx';
 import { StoryNotFound } from '../../components/story-not-found.tsx';
 import { useEditableStory } from '../../components/use-editable-story.ts';
 import { useGoBack } from '../../components/use-go-back.ts';
+import { ReaderNameField } from './reader-name-field.tsx';
 import { STORY_LANGUAGES } from './story-languages.ts';
 
 const titleSchema = createFieldSchema(STORY_LIMITS.titleLength).min(1, 'A story needs a title.');
 const situationSchema = createFieldSchema(STORY_LIMITS.situationLength);
-const readerNameSchema = createFieldSchema(STORY_LIMITS.readerNameLength);
+const UNDO_GROUP_KEY = 'details';
 
 export const StoryDetailsScreen = observer(function StoryDetailsScreen(): ReactNode {
   const { stories } = useAppContext().stores;
@@ -31,11 +32,11 @@ export const StoryDetailsScreen = observer(function StoryDetailsScreen(): ReactN
   const storyId = story.id;
 
   function editDetails(edit: (current: Story) => Story): void {
-    stories.editStory(storyId, edit, 'details');
+    stories.editStory(storyId, edit, UNDO_GROUP_KEY);
   }
 
-  function updateAnswers(changes: Partial<StoryAnswers>): void {
-    editDetails((current) => ({ ...current, answers: { ...current.answers, ...changes } }));
+  function saveAgeBand(ageBand: AgeBand): void {
+    editDetails((current) => ({ ...current, answers: { ...current.answers, ageBand } }));
   }
 
   const languageItems = Object.entries(STORY_LANGUAGES).map(([language, title]) => ({
@@ -63,20 +64,8 @@ export const StoryDetailsScreen = observer(function StoryDetailsScreen(): ReactN
       />
       {stories.getRole(storyId) === 'owner' && (
         <>
-          <AutosaveTextField
-            label="Reader's name"
-            note="Optional"
-            autoCapitalize="words"
-            autoCorrect={false}
-            initialText={story.answers.readerName}
-            schema={readerNameSchema}
-            onSave={(readerName) => updateAnswers({ readerName })}
-          />
-          <AgeBandField
-            label="Reader's age"
-            value={story.answers.ageBand}
-            onChange={(ageBand) => updateAnswers({ ageBand })}
-          />
+          <ReaderNameField story={story} undoGroupKey={UNDO_GROUP_KEY} />
+          <AgeBandField label="Reader's age" value={story.answers.ageBand} onChange={saveAgeBand} />
         </>
       )}
       <ListSection>

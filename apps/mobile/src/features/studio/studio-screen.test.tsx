@@ -1,4 +1,5 @@
 import { STARTER_STORIES } from '@social-story/core/starters/starter-stories.ts';
+import { createEmptyAnswers } from '@social-story/core/story/answers-schema.ts';
 import { renderApp } from '@social-story/test/app/render-app.tsx';
 import { renderStudio } from '@social-story/test/app/render-studio.ts';
 import { fillField, pressButton, pressControl } from '@social-story/test/app/user-actions.ts';
@@ -131,6 +132,20 @@ describe('details', () => {
     await fillField('Title', 'The\nbus');
 
     expect(getStory()?.title).toBe('The bus');
+  });
+
+  test("a changed reader name replaces the earlier one in the story's text", async () => {
+    await renderStudio({
+      answers: { ...createEmptyAnswers(), readerName: 'Sam' },
+      pages: [createTestPage(['Sam has a hat.'])],
+    });
+    await openDetails();
+    await fillField("Reader's name", 'A');
+    await fillField("Reader's name", 'Ava');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Ava has a hat.')).toBeOnTheScreen();
   });
 
   test('a title past the limit is not saved, and the error names the limit', async () => {

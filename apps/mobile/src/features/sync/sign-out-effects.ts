@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit';
 import type { Stores } from '../../storage/load-stores.ts';
 import { isCompleteOnServer } from '../../storage/story-record.ts';
 import { isSyncedRecord } from '../../sync/sync-state.ts';
+import { isRemovable } from '../../use-cases/sign-out.ts';
 
 /** The numbers of stories that a sign-out affects. */
 export interface SignOutEffects {
@@ -25,7 +26,7 @@ export function getSignOutEffects(stores: Stores, accountId: string): SignOutEff
   return {
     sharedCount: sharedRecords.length,
     unsentSharedCount: unsentSharedRecords.filter(({ sync }) => sync?.role === 'editor').length,
-    removableCount: ownRecords.filter(isCompleteOnServer).length,
+    removableCount: ownRecords.filter((record) => isRemovable(stores, record)).length,
     unsentOwnCount: unsentOwnRecords.length,
     unsentDeletionCount: stores.sync.listTombstones(accountId).length,
   };

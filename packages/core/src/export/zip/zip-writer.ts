@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { Zip, ZipPassThrough } from 'fflate';
 import { CHUNK_BYTES } from './byte-source.ts';
+import { ArchiveError } from '../archive-error.ts';
 
 /** fflate rejects a time that a zip header cannot hold, and a device's clock can be anywhere. */
 const MIN_TIME_MS = Date.UTC(1981, 0);
@@ -48,7 +49,7 @@ export class ZipWriter {
     for (const chunk of this.#pendingChunks.splice(0).filter(({ length }) => length > 0)) {
       this.#byteCount += chunk.length;
       if (this.#byteCount > this.#maxBytes) {
-        throw new RangeError(`byteCount ${this.#byteCount} exceeds maxBytes ${this.#maxBytes}`);
+        throw new ArchiveError('archive_too_large');
       }
       await this.#writeChunk(chunk);
     }
