@@ -102,7 +102,9 @@ function unpackStory(story: PackedStory, local: Story): Story {
     }
     return page;
   });
-  return { ...story, pages };
+  const unpackedStory = { ...story, pages };
+  // Sharing the object lets `hasUnsentEdits`, which every sync run calls, skip the deep comparison.
+  return isEqual(unpackedStory, local) ? local : unpackedStory;
 }
 
 export function packRecord(record: StoryRecord): PackedRecord {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { classifySentence } from '../sentences/classify-sentence.ts';
 import { distributeSentences } from '../sentences/distribute-sentences.ts';
 import { getPagesRatio } from '../sentences/sentence-ratio.ts';
@@ -74,11 +75,13 @@ function paginateSections(sections: Pages): Pages {
   return pages;
 }
 
-function tagPages(pages: Pages): Draft['pages'] {
-  return pages.map((sentences) => ({ sentences: sentences.map((text) => ({ text, type: classifySentence(text) })) }));
-}
-
 function createPages(answers: DraftAnswers): Draft['pages'] {
+  // Each balancing attempt tags the same sentences again.
+  const getSentenceType = memoize(classifySentence);
+  function tagPages(pages: Pages): Draft['pages'] {
+    return pages.map((sentences) => ({ sentences: sentences.map((text) => ({ text, type: getSentenceType(text) })) }));
+  }
+
   const sections = describeAnswers(answers).map((sentences) => sentences.flatMap(wrapSentence));
   for (let balancingCount = 0; balancingCount <= BALANCING_SENTENCES.length; balancingCount++) {
     const pages = tagPages(paginateSections([...sections, BALANCING_SENTENCES.slice(0, balancingCount), ENDING]));
