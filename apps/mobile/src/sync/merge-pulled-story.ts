@@ -15,9 +15,8 @@ function mergeRecord(run: SyncRun, { local, sync }: StoryRecord, result: FoundRe
   if (sync === null || sync.role === 'owner') {
     return merged;
   }
-  // A member's blank private answers are redactions, not edits.
-  const { readerName, ageBand } = merged.answers;
-  return { ...merged, answers: { ...result.story.answers, readerName, ageBand } };
+  // Only the owner can change the answers.
+  return { ...merged, answers: result.story.answers };
 }
 
 /** A viewer cannot push, so after a server restore it keeps its later document until the server's changes again. */

@@ -68,6 +68,10 @@ export function searchEntries(entries: LibraryEntry[], query: string): LibraryEn
   });
 }
 
+export function filterEntriesBySection(entries: LibraryEntry[], section: LibrarySection): LibraryEntry[] {
+  return entries.filter((entry) => entry.section === section);
+}
+
 export function filterEntriesByReader(entries: LibraryEntry[], readerName: string | null): LibraryEntry[] {
   if (readerName === null) {
     return entries;

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppContext } from '../../app-context.ts';
 import { Button } from '../../components/button.tsx';
@@ -19,11 +19,11 @@ import { FirstStoryPrompt } from './first-story-prompt.tsx';
 import { LibraryBanners } from './library-banners.tsx';
 import {
   filterEntriesByReader,
+  filterEntriesBySection,
   listLibraryEntries,
   listReaderNames,
   searchEntries,
   sortEntries,
-  type LibraryEntry,
   type LibrarySection,
 } from './library-entries.ts';
 import { NoSharedStories } from './no-shared-stories.tsx';
@@ -46,22 +46,22 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [chosenReaderName, setChosenReaderName] = useState<string | null>(null);
 
-  function listSectionEntries(targetSection: LibrarySection): LibraryEntry[] {
-    return allEntries.filter((entry) => entry.section === targetSection);
-  }
-
-  const sectionEntries = listSectionEntries(section);
-  const readerNames = listReaderNames(sectionEntries);
+  // Memoized, so that a keystroke in the search field sorts nothing.
+  const sectionEntries = useMemo(() => {
+    const entries = filterEntriesBySection(allEntries, section);
+    return section === 'starters' ? entries : sortEntries(entries, librarySortOrder);
+  }, [allEntries, section, librarySortOrder]);
+  const readerNames = useMemo(() => listReaderNames(sectionEntries), [sectionEntries]);
   const readerName = readerNames.find((name) => name === chosenReaderName) ?? null;
   const matchingEntries = searchEntries(filterEntriesByReader(sectionEntries, readerName), query);
-  const archivedCount = listSectionEntries('archived').length;
+  const archivedCount = filterEntriesBySection(allEntries, 'archived').length;
   const hasNoOwnStories = section === 'mine' && sectionEntries.length === 0;
 
   function renderEmptyState(): ReactNode {
     if (hasNoOwnStories) {
       return (
         <FirstStoryPrompt
-          starterEntries={listSectionEntries('starters')}
+          starterEntries={filterEntriesBySection(allEntries, 'starters')}
           onShowStarters={() => setSection('starters')}
         />
       );
@@ -90,7 +90,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
       }
     >
       <StoryGrid
-        entries={section === 'starters' ? matchingEntries : sortEntries(matchingEntries, librarySortOrder)}
+        entries={matchingEntries}
         emptyState={renderEmptyState()}
         refreshing={isSyncing}
         onRefresh={startSync}

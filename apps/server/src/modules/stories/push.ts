@@ -35,12 +35,6 @@ function toStoryRow(story: Story, ownerId: string, version: string): StoryRow {
   };
 }
 
-/** A member's document has redacted answers, so the owner's private ones are taken from the stored document. */
-function restorePrivateAnswers(story: Story, target: PushTarget): Story {
-  const { readerName, ageBand } = story.answers;
-  return { ...story, answers: { ...target.answers, readerName, ageBand } };
-}
-
 async function updateStory(
   context: AppContext,
   accountId: string,
@@ -56,7 +50,7 @@ async function updateStory(
   if (entry.baseVersion !== target.version) {
     return 'stale';
   }
-  const story = target.role === 'owner' ? entry.story : restorePrivateAnswers(entry.story, target);
+  const story = target.role === 'owner' ? entry.story : { ...entry.story, answers: target.answers };
   const row = toStoryRow(story, target.ownerId, entry.version);
   if (row.documentBytes > STORY_LIMITS.documentBytes) {
     return 'too_large';
